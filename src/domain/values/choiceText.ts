@@ -1,0 +1,34 @@
+import { removeDuplicates } from '@/utils/collections';
+
+import { foldCase } from '../text';
+
+// A backslash escapes a separator or a backslash that is part of an option.
+const LIST_ITEM_PATTERN = /(?:\\[\\,;|]|[^,;|])+/g;
+
+export function findOption(text: string, options: readonly string[]): string | undefined {
+  const trimmedText = text.trim();
+  if (options.includes(trimmedText)) return trimmedText;
+  const foldedText = foldCase(trimmedText);
+  return options.find((option) => foldCase(option) === foldedText);
+}
+
+/** Joins options so that `splitChoiceList` returns them unchanged. */
+export function joinChoiceList(choices: readonly string[]): string {
+  return choices.map((choice) => choice.replace(/[\\,;|]/g, '\\$&')).join(', ');
+}
+
+/** Splits at commas, semicolons and vertical bars. */
+export function splitChoiceList(text: string): string[] {
+  const items = text.match(LIST_ITEM_PATTERN) ?? [];
+  return items.map((item) => item.replace(/\\([\\,;|])/g, '$1').trim()).filter(Boolean);
+}
+
+/** Returns the options that `text` lists, or null when any item is not an option. */
+export function parseChoiceList(text: string, options: readonly string[]): string[] | null {
+  const singleOption = findOption(text, options);
+  if (singleOption !== undefined) return [singleOption];
+  const choices = splitChoiceList(text).map((item) => findOption(item, options));
+  return choices.length > 0 && choices.every((choice) => choice !== undefined)
+    ? removeDuplicates(choices)
+    : null;
+}

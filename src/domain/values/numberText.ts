@@ -1,0 +1,84 @@
+import { MAX_SIGNIFICANT_DIGITS } from '@/constants/limits';
+import type { NumberSeparators } from '@/types/locale';
+
+// An exponent needs its sign, as JavaScript and spreadsheets write it, so that a code like 12E5 is not a number.
+const NUMBER_PATTERN = /^([+-]?)([\d.,' ]+)(e[+-]\d{1,3})?$/i;
+const PLAIN_DECIMAL_PATTERN = /^(\d+\.?\d*|\.\d+)$/;
+// Groups of three, or the Indian form 12,34,567.
+const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}(_\d{3})+$|^[1-9]\d?(_\d{2})+_\d{3}$/;
+const MIN_GROUPED_DIGIT_COUNT = 5;
+
+/** Maps the digits, signs and separators of other keyboards to ASCII. */
+function normalizeSymbols(text: string): string {
+  if (!/[^ -~]/.test(text)) return text;
+  return text
+    .normalize('NFKC')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replaceAll('−', '-')
+    .replaceAll('’', "'")
+    .replaceAll('٫', '.')
+    .replaceAll('٬', ',');
+}
+
+function removeGrouping(integerText: string, groupingSeparator: string): string | null {
+  const markedText = integerText.replaceAll(groupingSeparator, '_').replace(/[' ]/g, '_');
+  if (!markedText.includes('_')) return integerText;
+  return GROUPED_INTEGER_PATTERN.test(markedText) ? markedText.replaceAll('_', '') : null;
+}
+
+/** Rewrites unsigned digits and separators as `1234.5`, or returns null when the grouping is invalid. */
+function toPlainDecimal(
+  digitText: string,
+  decimalSeparator: string,
+  groupingSeparator: string,
+): string | null {
+  const [integerText = '', fractionText, extraText] = digitText.split(decimalSeparator);
+  const integerDigits = removeGrouping(integerText, groupingSeparator);
+  if (integerDigits === null || extraText !== undefined) return null;
+  const plainDecimal = fractionText === undefined ? integerDigits : `${integerDigits}.${fractionText}`;
+  return PLAIN_DECIMAL_PATTERN.test(plainDecimal) ? plainDecimal : null;
+}
+
+function getSignificantDigits(numberText: string): string {
+  return numberText.replace(/e.*|\D/gi, '').replace(/^0+|0+$/g, '');
+}
+
+/** Returns null when `text` is not a number, or has digits that a float would alter. */
+export function parseNumber(text: string, separators: NumberSeparators): number | null {
+  const match = NUMBER_PATTERN.exec(normalizeSymbols(text).trim());
+  if (!match) return null;
+  const [, sign = '', digitText = '', exponent = ''] = match;
+  const decimalSeparator = normalizeSymbols(separators.decimalSeparator);
+  const alternateSeparator = decimalSeparator === '.' ? ',' : '.';
+  const plainDecimal =
+    toPlainDecimal(digitText, decimalSeparator, normalizeSymbols(separators.groupingSeparator)) ??
+    // A single separator that cannot be grouping is the decimal point.
+    toPlainDecimal(digitText, alternateSeparator, ' ');
+  if (plainDecimal === null) return null;
+
+  const value = Number(`${sign}${plainDecimal}${exponent}`);
+  const isExact =
+    (plainDecimal.length <= MAX_SIGNIFICANT_DIGITS && exponent === '') ||
+    (Number.isFinite(value) && getSignificantDigits(String(value)) === getSignificantDigits(plainDecimal));
+  // Adding 0 turns -0 into 0.
+  return isExact ? value + 0 : null;
+}
+
+/** True for text such as a card number, which must not become a number without being typed as one. */
+export function exceedsNumberPrecision(text: string): boolean {
+  return text.replace(/e.*|\D/gi, '').replace(/^0+/, '').length > MAX_SIGNIFICANT_DIGITS;
+}
+
+/** Formats at full precision without grouping, so that `parseNumber` returns the same value. */
+export function formatPlainNumber(value: number, separators: NumberSeparators): string {
+  return String(value).replace('.', separators.decimalSeparator);
+}
+
+/** Formats for display. Four-digit integers are not grouped, since they are often years. */
+export function formatNumber(value: number, separators: NumberSeparators): string {
+  return formatPlainNumber(value, separators).replace(/\d+/, (integerDigits) =>
+    integerDigits.length < MIN_GROUPED_DIGIT_COUNT
+      ? integerDigits
+      : integerDigits.replace(/\B(?=(\d{3})+$)/g, separators.groupingSeparator),
+  );
+}
