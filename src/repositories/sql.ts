@@ -1,0 +1,39 @@
+import type { SqlConnection, SqlParameter } from '@/platform/database';
+import type { LibrarySchema } from '@/types/library';
+
+const RECORD_KEYS_PER_LIBRARY = 2 ** 32;
+
+/** A library's schema, with the row number that its record keys derive from. */
+export interface StoredLibrary extends LibrarySchema {
+  key: number;
+}
+
+export interface SqlFragment {
+  sql: string;
+  parameters: SqlParameter[];
+}
+
+export function getRecordKeyRange(libraryKey: number): [firstKey: number, lastKey: number] {
+  const firstKey = libraryKey * RECORD_KEYS_PER_LIBRARY;
+  return [firstKey, firstKey + RECORD_KEYS_PER_LIBRARY - 1];
+}
+
+/** Parses the `json` column of each row. JSON carries NUL characters and large numbers across the bridge intact. */
+export async function queryJsonRows<Item>(
+  connection: SqlConnection,
+  sql: string,
+  parameters: SqlParameter[] = [],
+): Promise<Item[]> {
+  const rows = await connection.query<{ json: string }>(sql, parameters);
+  return rows.map((row) => JSON.parse(row.json) as Item);
+}
+
+/** Runs a `json_group_array(...) AS json` aggregate, which crosses the bridge as one string. */
+export async function queryJsonArray<Item>(
+  connection: SqlConnection,
+  sql: string,
+  parameters: SqlParameter[] = [],
+): Promise<Item[]> {
+  const [items] = await queryJsonRows<Item[]>(connection, sql, parameters);
+  return items ?? [];
+}

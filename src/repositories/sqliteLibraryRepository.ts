@@ -1,0 +1,40 @@
+import type { SqlConnection } from '@/platform/database';
+
+import type { LibraryRepository } from './LibraryRepository';
+import { migrateDatabase } from './migrations';
+import { createTables } from './tables';
+import { runTransaction } from './transaction';
+
+const CONNECTION_SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA journal_size_limit = 4194304;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA cache_size = -16384;`;
+
+/** Migrates the database and takes ownership of `connection`, which is closed on failure. */
+export async function openLibraryRepository(connection: SqlConnection): Promise<LibraryRepository> {
+  try {
+    await migrateDatabase(connection);
+    await connection.execute(CONNECTION_SETTINGS);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+
+  const tables = createTables(connection);
+  let queueTail: Promise<unknown> = Promise.resolve();
+
+  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = queueTail.then(operation);
+    // The caller receives the rejection through `result`; later operations still run.
+    queueTail = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    read: (operation) => enqueueOperation(() => operation(tables)),
+    write: (operation) => enqueueOperation(() => runTransaction(connection, () => operation(tables))),
+    close: () => enqueueOperation(() => connection.close()),
+  };
+}

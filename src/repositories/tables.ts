@@ -1,0 +1,35 @@
+import type { SqlConnection } from '@/platform/database';
+import type { ViewState } from '@/types/viewState';
+
+import { type AttachmentTable, createAttachmentTable } from './attachmentTable';
+import { createDraftTable, type DraftTable } from './draftTable';
+import { createLibraryTable, type LibraryTable } from './libraryTable';
+import { createLibraryValueTable, type LibraryValueTable } from './libraryValueTable';
+import { createRecordQueries, type RecordQueries } from './recordQueries';
+import { createRecordTable, type RecordTable } from './recordTable';
+import { createSettingsTable, type SettingsTable } from './settingsTable';
+
+export interface Tables {
+  libraries: LibraryTable;
+  records: RecordTable;
+  recordQueries: RecordQueries;
+  attachments: AttachmentTable;
+  drafts: DraftTable;
+  viewStates: LibraryValueTable<ViewState>;
+  /** Keys in base64. */
+  backupKeys: LibraryValueTable<string>;
+  settings: SettingsTable;
+}
+
+export function createTables(connection: SqlConnection): Tables {
+  return {
+    libraries: createLibraryTable(connection),
+    records: createRecordTable(connection),
+    recordQueries: createRecordQueries(connection),
+    attachments: createAttachmentTable(connection),
+    drafts: createDraftTable(connection),
+    viewStates: createLibraryValueTable(connection, 'view_states'),
+    backupKeys: createLibraryValueTable(connection, 'backup_keys'),
+    settings: createSettingsTable(connection),
+  };
+}
