@@ -1,0 +1,23 @@
+import { DEFAULT_VIEW_STATE, normalizeViewState } from '@/domain/viewState';
+import type { ViewState } from '@/types/viewState';
+
+import { loadUnlockedLibrary, readLibrary } from './access';
+import type { ServiceContext } from './context';
+
+export function getViewState(context: ServiceContext, libraryId: string): Promise<ViewState> {
+  return readLibrary(context, libraryId, async (tables, { fields }) =>
+    normalizeViewState((await tables.viewStates.get(libraryId)) ?? DEFAULT_VIEW_STATE, fields),
+  );
+}
+
+/** View state is not backed-up data, so saving it emits no change. */
+export function saveViewState(
+  context: ServiceContext,
+  libraryId: string,
+  viewState: ViewState,
+): Promise<void> {
+  return context.repository.write(async (tables) => {
+    const { fields } = await loadUnlockedLibrary(context, tables, libraryId);
+    await tables.viewStates.save(libraryId, normalizeViewState(viewState, fields));
+  });
+}
