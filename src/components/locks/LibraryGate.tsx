@@ -1,0 +1,78 @@
+import { StackActions, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Header } from '@/components/ui/Header';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Screen } from '@/components/ui/Screen';
+import { LibraryContext } from '@/contexts/LibraryContext';
+import { useServiceContext } from '@/contexts/ServicesContext';
+import { getLibraryQueryKey } from '@/hooks/queryClient';
+import { useLockState } from '@/hooks/useLockState';
+import { getLibrary, getLibrarySchema } from '@/services/libraries';
+import { hasPassword } from '@/services/locks/lockSession';
+
+import { UnlockView } from './UnlockView';
+
+interface LibraryGateProps {
+  children: ReactNode;
+}
+
+function PendingScreen({ error, onRetry }: { error: Error | null; onRetry: () => unknown }): ReactElement {
+  return (
+    <Screen header={<Header />}>
+      {error ? (
+        <ErrorState title="This library couldn’t be opened" error={error} onRetry={onRetry} />
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}
+
+function SchemaProvider({ libraryId, children }: LibraryGateProps & { libraryId: string }): ReactElement {
+  const context = useServiceContext();
+  const {
+    data: schema,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: getLibraryQueryKey(libraryId, 'schema'),
+    queryFn: () => getLibrarySchema(context, libraryId),
+  });
+  if (!schema) return <PendingScreen error={error} onRetry={refetch} />;
+  return <LibraryContext value={schema}>{children}</LibraryContext>;
+}
+
+/** Provides the route's library to its screen. While the library is locked, Unlock replaces the screen. */
+export function LibraryGate({ children }: LibraryGateProps): ReactElement | null {
+  const context = useServiceContext();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { libraryId } = useRoute().params as { libraryId: string };
+  const { unlockedUntil } = useLockState(libraryId);
+  const {
+    data: library,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: getLibraryQueryKey(libraryId, 'library'),
+    queryFn: () => getLibrary(context, libraryId),
+  });
+
+  if (!library) return <PendingScreen error={error} onRetry={refetch} />;
+  if (!hasPassword(library) || unlockedUntil !== null) {
+    return <SchemaProvider libraryId={libraryId}>{children}</SchemaProvider>;
+  }
+
+  // The library's other screens in the stack are locked too, so Back skips them.
+  const leaveLibrary = (): void => {
+    const routes = navigation.getState()?.routes ?? [];
+    const firstIndex = routes.findIndex(
+      ({ params }) => params && 'libraryId' in params && params.libraryId === libraryId,
+    );
+    navigation.dispatch(StackActions.pop(routes.length - firstIndex));
+  };
+  return isFocused ? <UnlockView library={library} onBack={leaveLibrary} /> : null;
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import type { ColorName } from '@/constants/themes';
+import { TEXT_VARIANTS, type TextVariant } from '@/constants/tokens';
+import { useTheme } from '@/contexts/ThemeContext';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'onSurface',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

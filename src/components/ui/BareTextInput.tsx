@@ -1,0 +1,39 @@
+import type { ReactElement, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { TEXT_VARIANTS } from '@/constants/tokens';
+import { createStylesHook, useTheme } from '@/contexts/ThemeContext';
+
+export interface BareTextInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/** A themed `TextInput` that fills a row. Its container draws the border and the focus state. */
+export function BareTextInput({ style, ...inputProps }: BareTextInputProps): ReactElement {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  return (
+    <TextInput
+      maxFontSizeMultiplier={2}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      placeholderTextColor={colors.onSurfaceVariant}
+      cursorColor={colors.primary}
+      style={[styles.input, style]}
+      {...inputProps}
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  input: {
+    position: 'relative',
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    fontFamily: TEXT_VARIANTS.body.fontFamily,
+    fontSize: TEXT_VARIANTS.body.fontSize,
+    color: colors.onSurface,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+}));

@@ -1,0 +1,143 @@
+import { useFormik } from 'formik';
+import { type ReactElement, useRef } from 'react';
+import type { TextInput } from 'react-native';
+import * as yup from 'yup';
+
+import { PasswordStrengthMeter } from '@/components/locks/PasswordStrengthMeter';
+import { Button } from '@/components/ui/Button';
+import { Header } from '@/components/ui/Header';
+import { LibraryTile } from '@/components/ui/IconTile';
+import { Notice } from '@/components/ui/Notice';
+import { PasswordField } from '@/components/ui/PasswordField';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SummaryCard } from '@/components/ui/SummaryCard';
+import { useLibrary } from '@/contexts/LibraryContext';
+import { useServiceContext } from '@/contexts/ServicesContext';
+import { passwordSchema } from '@/domain/password';
+import { usePasswordAttempt } from '@/hooks/usePasswordAttempt';
+import type { PasswordMode, ScreenProps } from '@/navigation/routes';
+import { changePassword, removePassword, setPassword } from '@/services/locks/passwords';
+import { showSnackbar } from '@/stores/snackbarStore';
+
+const SET_TEXTS = {
+  title: 'Set password',
+  subtitle: 'It will lock when you leave the app, and 5 minutes after you unlock it.',
+  successMessage: 'Password set',
+};
+
+const MODE_TEXTS: Record<PasswordMode, typeof SET_TEXTS> = {
+  set: SET_TEXTS,
+  suggest: { ...SET_TEXTS, subtitle: 'It holds secrets. A password keeps them private here and in backups.' },
+  change: {
+    title: 'Change password',
+    subtitle: 'The new password applies at once.',
+    successMessage: 'Password changed',
+  },
+  remove: {
+    title: 'Remove password',
+    subtitle: 'Anyone with this phone, or with a new backup, will be able to read it.',
+    successMessage: 'Password removed',
+  },
+};
+
+const newPasswordSchema = yup.object({
+  newPassword: passwordSchema,
+  repeatedPassword: yup
+    .string()
+    .test(
+      'match',
+      'The two passwords are different',
+      (text, { resolve }) => text === resolve(yup.ref('newPassword')),
+    ),
+});
+
+export function LibraryPasswordScreen({ navigation, route }: ScreenProps<'LibraryPassword'>): ReactElement {
+  const { mode } = route.params;
+  const { title, subtitle, successMessage } = MODE_TEXTS[mode];
+  const context = useServiceContext();
+  const { library } = useLibrary();
+  const newPasswordRef = useRef<TextInput>(null);
+  const repeatedPasswordRef = useRef<TextInput>(null);
+  const needsCurrentPassword = mode === 'change' || mode === 'remove';
+  const needsNewPassword = mode !== 'remove';
+
+  const attempt = usePasswordAttempt(library.id);
+  const form = useFormik({
+    initialValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
+    validationSchema: needsNewPassword ? newPasswordSchema : undefined,
+    onSubmit: ({ currentPassword, newPassword }) =>
+      attempt.submit(
+        needsCurrentPassword ? currentPassword : newPassword,
+        async () => {
+          if (mode === 'remove') await removePassword(context, library.id, currentPassword);
+          else if (mode === 'change') await changePassword(context, library.id, currentPassword, newPassword);
+          else await setPassword(context, library.id, newPassword);
+          if (navigation.isFocused()) navigation.goBack();
+          showSnackbar({ text: successMessage });
+        },
+        'That couldn’t be saved, so the lock is unchanged. Try again.',
+      ),
+  });
+  const errors = form.submitCount > 0 ? form.errors : {};
+  const submitForm = (): void => void form.submitForm();
+
+  return (
+    <Screen header={<Header title={title} leading="close" />}>
+      <ScrollContent>
+        <SummaryCard tile={<LibraryTile icon={library.icon} />} title={library.name} subtitle={subtitle} />
+        {needsCurrentPassword && (
+          <PasswordField
+            autoFocus
+            label="Current password"
+            value={form.values.currentPassword}
+            error={attempt.error}
+            enterKeyHint={needsNewPassword ? 'next' : 'done'}
+            submitBehavior="submit"
+            onChangeText={form.handleChange('currentPassword')}
+            onSubmitEditing={needsNewPassword ? () => newPasswordRef.current?.focus() : submitForm}
+          />
+        )}
+        {needsNewPassword && (
+          <>
+            <PasswordField
+              ref={newPasswordRef}
+              autoFocus={mode === 'set'}
+              label="New password"
+              value={form.values.newPassword}
+              error={errors.newPassword}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onChangeText={form.handleChange('newPassword')}
+              onSubmitEditing={() => repeatedPasswordRef.current?.focus()}
+            />
+            <PasswordStrengthMeter password={form.values.newPassword} />
+            <PasswordField
+              ref={repeatedPasswordRef}
+              label="Repeat new password"
+              value={form.values.repeatedPassword}
+              error={errors.repeatedPassword}
+              enterKeyHint="done"
+              onChangeText={form.handleChange('repeatedPassword')}
+              onSubmitEditing={submitForm}
+            />
+            <Notice
+              tone="warning"
+              title="A lost password can’t be recovered"
+              message="The only option then is to delete the library. Backups you have already made keep the protection they had."
+            />
+          </>
+        )}
+        <Button
+          label={title}
+          isBusy={attempt.action.isPending}
+          isDisabled={needsCurrentPassword && attempt.hasLockout}
+          onPress={submitForm}
+        />
+        {mode === 'suggest' && (
+          <Button label="Not now" variant="text" isCompact onPress={() => navigation.goBack()} />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

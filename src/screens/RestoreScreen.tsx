@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+
+export function RestoreScreen(): ReactElement {
+  return <Screen header={<Header title="Restore" />}>{null}</Screen>;
+}
