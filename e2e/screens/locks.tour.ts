@@ -1,0 +1,33 @@
+import { expect } from '@playwright/test';
+
+import { openLibrary, openPreview, pressControls, typeText } from '../support/preview';
+import { test } from '../support/tour';
+
+test('Unlock, a wrong password and the lockout', async ({ page, inspectScreen }) => {
+  await openPreview(page, 'demo');
+  await openLibrary(page, 'Passwords');
+  await inspectScreen('unlock');
+
+  for (const expectedText of ['4 tries', '3 tries', '2 tries', '1 try', 'Too many wrong tries']) {
+    await typeText(page, 'Password', 'wrong');
+    await pressControls(page, 'Unlock');
+    await expect(page.getByText(expectedText)).toBeVisible();
+    if (expectedText === '2 tries') await inspectScreen('unlock-wrong-password');
+  }
+  await inspectScreen('unlock-lockout');
+
+  await pressControls(page, 'Forgot the password?');
+  await inspectScreen('unlock-forgotten-password');
+});
+
+test('setting a password', async ({ page, inspectScreen }) => {
+  await openPreview(page, 'demo');
+  await openLibrary(page, 'Restaurants');
+  await inspectScreen('list');
+  await pressControls(page, 'Library menu');
+  await inspectScreen('library-menu');
+  await pressControls(page, 'Library settings', /^Set password/);
+  await typeText(page, 'New password', 'plum ladder');
+  await pressControls(page, 'Set password');
+  await inspectScreen('password-set');
+});
