@@ -3,9 +3,11 @@ import type { ServiceContext } from '@/services/context';
 import { openStorage } from '@/services/startup';
 
 import { seedDemoLibraries } from './demoLibraries';
+import { seedEdgeLibraries } from './edgeLibraries';
 
 const SEEDERS: Record<string, (context: ServiceContext) => Promise<void>> = {
   demo: seedDemoLibraries,
+  edge: seedEdgeLibraries,
 };
 
 /** Each dataset has its own storage. The URL's `?dataset=` overrides the one that the npm script chose. */
