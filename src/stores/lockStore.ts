@@ -9,6 +9,8 @@ export interface LockStoreState {
   systemDialogCount: number;
   /** True from going to the background behind a system dialog until its result arrives or the libraries relock. */
   isAwaitingDialogResult: boolean;
+  /** The wall-clock time at which a system dialog last returned. */
+  dialogResultAtMs: number;
 }
 
 export type LockStore = StoreApi<LockStoreState>;
@@ -18,5 +20,6 @@ export function createLockStore(): LockStore {
     lockStates: {},
     systemDialogCount: 0,
     isAwaitingDialogResult: false,
+    dialogResultAtMs: 0,
   }));
 }

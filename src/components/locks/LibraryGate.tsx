@@ -1,6 +1,8 @@
 import { StackActions, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Header } from '@/components/ui/Header';
@@ -52,6 +54,7 @@ export function LibraryGate({ children }: LibraryGateProps): ReactElement | null
   const isFocused = useIsFocused();
   const { libraryId } = useRoute().params as { libraryId: string };
   const { unlockedUntil } = useLockState(libraryId);
+  const isAwaitingDialogResult = useStore(context.lockStore, (state) => state.isAwaitingDialogResult);
   const {
     data: library,
     error,
@@ -63,7 +66,17 @@ export function LibraryGate({ children }: LibraryGateProps): ReactElement | null
 
   if (!library) return <PendingScreen error={error} onRetry={refetch} />;
   if (!hasPassword(library) || unlockedUntil !== null) {
-    return <SchemaProvider libraryId={libraryId}>{children}</SchemaProvider>;
+    // The contents stay mounted but hidden until it is known whether this resume relocks.
+    const isHidden = hasPassword(library) && isAwaitingDialogResult;
+    return (
+      <View
+        collapsable={false}
+        aria-hidden={isHidden}
+        style={isHidden ? styles.hiddenContent : styles.content}
+      >
+        <SchemaProvider libraryId={libraryId}>{children}</SchemaProvider>
+      </View>
+    );
   }
 
   // The library's other screens in the stack are locked too, so Back skips them.
@@ -76,3 +89,8 @@ export function LibraryGate({ children }: LibraryGateProps): ReactElement | null
   };
   return isFocused ? <UnlockView library={library} onBack={leaveLibrary} /> : null;
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  hiddenContent: { flex: 1, opacity: 0, pointerEvents: 'none' },
+});

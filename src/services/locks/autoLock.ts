@@ -10,7 +10,7 @@ import {
   readClocks,
 } from './lockSession';
 
-/** Android reports `active` slightly before it delivers a picker's result. */
+/** The longest gap, in either order, between a resume and the dialog result that caused it. */
 export const DIALOG_RESULT_TIMEOUT_MS = 2000;
 
 /**
@@ -18,7 +18,7 @@ export const DIALOG_RESULT_TIMEOUT_MS = 2000;
  * which does not relock provided that the app resumes with the result.
  */
 export async function runSystemDialog<Result>(
-  { lockStore }: ServiceContext,
+  { lockStore, platform }: ServiceContext,
   openDialog: () => Promise<Result>,
 ): Promise<Result> {
   lockStore.setState(({ systemDialogCount }) => ({ systemDialogCount: systemDialogCount + 1 }));
@@ -28,64 +28,92 @@ export async function runSystemDialog<Result>(
     lockStore.setState(({ systemDialogCount }) => ({
       systemDialogCount: systemDialogCount - 1,
       isAwaitingDialogResult: false,
+      dialogResultAtMs: platform.clock.getTimeMs(),
     }));
   }
 }
 
-/** Relocks libraries when their unlock duration ends and when the app goes to the background. */
-export function startAutoLock(context: ServiceContext): Unsubscribe {
-  const { lockStore, platform } = context;
-  let cancelExpiryTimer: Unsubscribe | undefined;
-  let cancelResultTimer: Unsubscribe | undefined;
-  let status: AppStatus = 'active';
+function getTimeLeftMs(context: ServiceContext, libraryId: string): number {
+  return getUnlockTimeLeftMs(getLockState(context, libraryId), readClocks(context));
+}
 
-  const getTimeLeftMs = (libraryId: string): number =>
-    getUnlockTimeLeftMs(getLockState(context, libraryId), readClocks(context));
-
-  function lockExpiredLibraries(): void {
-    for (const libraryId of listUnlockedLibraryIds(context)) {
-      if (getTimeLeftMs(libraryId) === 0) lockLibrary(context, libraryId);
-    }
-    scheduleExpiry();
+function lockExpiredLibraries(context: ServiceContext): void {
+  for (const libraryId of listUnlockedLibraryIds(context)) {
+    if (getTimeLeftMs(context, libraryId) === 0) lockLibrary(context, libraryId);
   }
+}
+
+function startExpiryLock(context: ServiceContext): Unsubscribe {
+  let cancelTimer: Unsubscribe | undefined;
 
   function scheduleExpiry(): void {
-    cancelExpiryTimer?.();
-    const delays = listUnlockedLibraryIds(context).map(getTimeLeftMs);
-    if (delays.length > 0)
-      cancelExpiryTimer = platform.clock.startTimer(lockExpiredLibraries, Math.min(...delays));
+    cancelTimer?.();
+    const delays = listUnlockedLibraryIds(context).map((libraryId) => getTimeLeftMs(context, libraryId));
+    if (delays.length === 0) return;
+    cancelTimer = context.platform.clock.startTimer(
+      () => {
+        lockExpiredLibraries(context);
+        scheduleExpiry();
+      },
+      Math.min(...delays),
+    );
   }
+
+  const unsubscribe = context.lockStore.subscribe(scheduleExpiry);
+  return () => {
+    unsubscribe();
+    cancelTimer?.();
+  };
+}
+
+function startBackgroundLock(context: ServiceContext): Unsubscribe {
+  const { lockStore, platform } = context;
+  let appStatus: AppStatus = 'active';
+  let cancelTimer: Unsubscribe | undefined;
 
   function lockIfResultIsMissing(): void {
     if (!lockStore.getState().isAwaitingDialogResult) return;
-    lockStore.setState({ isAwaitingDialogResult: false });
     lockAllLibraries(context);
+    lockStore.setState({ isAwaitingDialogResult: false });
+  }
+
+  function handleBackground(): void {
+    if (lockStore.getState().systemDialogCount > 0) lockStore.setState({ isAwaitingDialogResult: true });
+    else lockAllLibraries(context);
+  }
+
+  function handleResume(): void {
+    const { isAwaitingDialogResult, dialogResultAtMs } = lockStore.getState();
+    lockExpiredLibraries(context);
+    if (isAwaitingDialogResult) {
+      cancelTimer = platform.clock.startTimer(lockIfResultIsMissing, DIALOG_RESULT_TIMEOUT_MS);
+    } else if (Math.abs(platform.clock.getTimeMs() - dialogResultAtMs) > DIALOG_RESULT_TIMEOUT_MS) {
+      lockAllLibraries(context);
+    }
   }
 
   const unsubscribeFromAppState = platform.appState.subscribe((newStatus) => {
-    status = newStatus;
-    cancelResultTimer?.();
-    if (status === 'active') {
-      lockExpiredLibraries();
-      cancelResultTimer = platform.clock.startTimer(lockIfResultIsMissing, DIALOG_RESULT_TIMEOUT_MS);
-    } else if (lockStore.getState().systemDialogCount > 0) {
-      lockStore.setState({ isAwaitingDialogResult: true });
-    } else {
-      lockAllLibraries(context);
-    }
+    if (newStatus === appStatus) return;
+    appStatus = newStatus;
+    cancelTimer?.();
+    if (appStatus === 'background') handleBackground();
+    else handleResume();
   });
 
+  // A password check that started in the foreground can finish in the background.
   const unsubscribeFromStore = lockStore.subscribe((state, previousState) => {
-    if (state.lockStates === previousState.lockStates) return;
-    // A password check that started in the foreground can finish in the background.
-    if (status === 'background' && !state.isAwaitingDialogResult) lockAllLibraries(context);
-    scheduleExpiry();
+    if (appStatus === 'background' && state.lockStates !== previousState.lockStates) handleBackground();
   });
 
   return () => {
     unsubscribeFromAppState();
     unsubscribeFromStore();
-    cancelExpiryTimer?.();
-    cancelResultTimer?.();
+    cancelTimer?.();
   };
+}
+
+/** Relocks libraries when their unlock duration ends and when the app goes to the background. */
+export function startAutoLock(context: ServiceContext): Unsubscribe {
+  const stopFunctions = [startExpiryLock(context), startBackgroundLock(context)];
+  return () => stopFunctions.forEach((stop) => stop());
 }
