@@ -4,6 +4,7 @@ import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Children, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
 
 import { App } from '@/App';
 import { toLocalDate } from '@/domain/values/dates';
@@ -60,6 +61,15 @@ export function getControl(name: Name) {
 
 export async function pressControl(name: Name) {
   fireEvent.press(getControl(name));
+  await waitUntilIdle();
+}
+
+export async function doubleTapControl(name: Name) {
+  const control = getControl(name);
+  act(() => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
   await waitUntilIdle();
 }
 
@@ -133,4 +143,26 @@ export function listControlNames(name: RegExp) {
     .queryAllByLabelText(name)
     .filter((element) => PRESSABLE_ROLES.test(String(element.props.role)))
     .map((element) => String(element.props.accessibilityLabel));
+}
+
+/** Like `listControlNames`, for rows of a FlashList, whose recycled cells are not rendered in screen order. */
+export function listRowNames(name: RegExp) {
+  const getPosition = (element: ReactTestInstance | null): number => {
+    if (!element) return 0;
+    return 'renderItem' in element.props && 'index' in element.props
+      ? element.props.index
+      : getPosition(element.parent);
+  };
+  return screen
+    .queryAllByLabelText(name)
+    .sort((first, second) => getPosition(first) - getPosition(second))
+    .map((element) => String(element.props.accessibilityLabel));
+}
+
+/** Returns every text, input value and accessibility label that is mounted, including on covered screens. */
+export function getRenderedText() {
+  return screen.UNSAFE_root.findAll((element) => typeof element.type === 'string')
+    .flatMap((element) => [...element.children, ...Object.values(element.props)])
+    .filter((item) => typeof item === 'string')
+    .join('\n');
 }
