@@ -2,9 +2,16 @@ import type { Field } from '@/types/field';
 import type { Locale } from '@/types/locale';
 import type { RecordValues } from '@/types/record';
 
-import { FIELD_TYPE_DEFINITIONS } from './fieldTypes';
+import { FIELD_TYPE_DEFINITIONS, isImageField } from './fieldTypes';
 import { formatValue } from './fieldValues';
-import { type FilledField, findTitleField, getRecordTitle, listFilledFields } from './recordSummary';
+import {
+  type FilledField,
+  findTitleField,
+  formatSummaryText,
+  getRecordTitle,
+  listFilledFields,
+  SUMMARY_FIELD_COUNT,
+} from './recordSummary';
 import { foldForSearch } from './text';
 
 /** A match that starts within this many characters is visible in a result's title on the narrowest phone. */
@@ -25,8 +32,8 @@ export interface TextSegment {
 
 export interface SearchExcerpt {
   title: TextSegment[];
-  /** The matches that the title does not display. */
-  snippets: { field: Field; segments: TextSegment[] }[];
+  /** The lines below the title: the matches that it does not display, or else the record's next values. */
+  details: TextSegment[][];
 }
 
 /** Splits a short `text` at the occurrences of `words`, which are already folded. */
@@ -92,6 +99,27 @@ function buildSnippetSegments(text: string, word: string, words: readonly string
   return segments.some((segment) => segment.isMatch) ? segments : [{ text: snippet, isMatch: true }];
 }
 
+/** Returns a labelled line for each of the first fields that contain one of `hiddenWords`. */
+function listSnippets(
+  filledFields: readonly FilledField[],
+  hiddenWords: readonly string[],
+  words: readonly string[],
+  locale: Locale,
+): TextSegment[][] {
+  const snippets: TextSegment[][] = [];
+  let remainingWords = hiddenWords;
+  for (const { field, value } of filledFields) {
+    if (remainingWords.length === 0 || snippets.length === MAX_SNIPPET_COUNT) break;
+    const searchText = getFoldedSearchText({ field, value });
+    const matchedWord = remainingWords.find((word) => searchText.includes(word));
+    if (matchedWord === undefined) continue;
+    const segments = buildSnippetSegments(formatValue(field, value, locale), matchedWord, words);
+    snippets.push([{ text: `${field.label}: `, isMatch: false }, ...segments]);
+    remainingWords = remainingWords.filter((word) => !searchText.includes(word));
+  }
+  return snippets;
+}
+
 /** Describes where `words`, which are already folded, occur in a matching record. */
 export function buildSearchExcerpt(
   fields: readonly Field[],
@@ -99,22 +127,24 @@ export function buildSearchExcerpt(
   words: readonly string[],
   locale: Locale,
 ): SearchExcerpt {
-  const title = getRecordTitle(fields, values, locale);
-  const titleField = findTitleField(fields, values);
-  const isTitleSearched = titleField !== undefined && getFoldedSearchText(titleField) !== '';
-  const excerpt: SearchExcerpt = { title: splitAtMatches(title, isTitleSearched ? words : []), snippets: [] };
+  const titleText = getRecordTitle(fields, values, locale);
+  const titleField = findTitleField(fields, values)?.field;
+  const titleWords = titleField && FIELD_TYPE_DEFINITIONS[titleField.type].getSearchText ? words : [];
+  const title = splitAtMatches(titleText, titleWords);
 
-  const visibleTitle = isTitleSearched ? foldForSearch(title.slice(0, VISIBLE_TITLE_LENGTH)) : '';
-  let remainingWords = words.filter((word) => !visibleTitle.includes(word));
-  for (const filledField of listFilledFields(fields, values)) {
-    if (remainingWords.length === 0 || excerpt.snippets.length === MAX_SNIPPET_COUNT) break;
-    const searchText = getFoldedSearchText(filledField);
-    const matchedWord = remainingWords.find((word) => searchText.includes(word));
-    if (matchedWord === undefined) continue;
-    const { field, value } = filledField;
-    const segments = buildSnippetSegments(formatValue(field, value, locale), matchedWord, words);
-    excerpt.snippets.push({ field, segments });
-    remainingWords = remainingWords.filter((word) => !searchText.includes(word));
+  const visibleTitle = foldForSearch(titleText.slice(0, VISIBLE_TITLE_LENGTH));
+  const hiddenWords = words.filter((word) => !titleWords.includes(word) || !visibleTitle.includes(word));
+  if (hiddenWords.length > 0) {
+    return { title, details: listSnippets(listFilledFields(fields, values), hiddenWords, words, locale) };
   }
-  return excerpt;
+
+  const subtitle = listFilledFields(fields.slice(0, SUMMARY_FIELD_COUNT), values)
+    .filter(({ field }) => field !== titleField && !isImageField(field))
+    .map((filledField) => formatSummaryText(filledField, locale))
+    .join(' · ');
+  return { title, details: subtitle === '' ? [] : [[{ text: subtitle, isMatch: false }]] };
+}
+
+export function joinSegments(segments: readonly TextSegment[]): string {
+  return segments.map(({ text }) => text).join('');
 }

@@ -1,8 +1,57 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { Header } from '@/components/ui/Header';
+import { SearchContent } from '@/components/search/SearchContent';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { SPACING } from '@/constants/tokens';
+import type { ScreenProps } from '@/navigation/routes';
+import { updateLibraryScreenState } from '@/stores/libraryScreenStore';
 
-export function SearchScreen(): ReactElement {
-  return <Screen header={<Header title="Search" />}>{null}</Screen>;
+export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElement {
+  const [searchText, setSearchText] = useState('');
+
+  const openRecord = (libraryId: string, recordId: string): void => {
+    Keyboard.dismiss();
+    navigation.navigate('RecordDetail', { libraryId, recordId });
+  };
+  const openLibrary = (libraryId: string): void => {
+    Keyboard.dismiss();
+    updateLibraryScreenState(libraryId, { searchText, activeView: 'list' });
+    navigation.navigate('Library', { libraryId });
+  };
+
+  return (
+    <Screen
+      header={
+        <View style={styles.header}>
+          <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
+          <SearchField
+            autoFocus
+            label="Search all libraries"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </View>
+      }
+    >
+      <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.content}>
+        <SearchContent searchText={searchText} onOpenRecord={openRecord} onOpenLibrary={openLibrary} />
+      </KeyboardAvoidingView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 6,
+    paddingStart: 6,
+    paddingEnd: SPACING.lg,
+  },
+  content: { flex: 1 },
+});
