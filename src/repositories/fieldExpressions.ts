@@ -2,7 +2,7 @@ import { FIELD_TYPE_DEFINITIONS } from '@/domain/fieldTypes';
 import { isValidId } from '@/domain/ids';
 import type { Field } from '@/types/field';
 
-import type { SqlFragment } from './sql';
+import { JSON_PARAMETER, type SqlFragment } from './sql';
 
 /** Returns the JSON path of a field as an SQL literal, since an expression index cannot match a parameter. */
 export function getValuePath(field: Field): string {
@@ -36,11 +36,20 @@ export function getFilterExpression(field: Field): string {
   }
 }
 
-/** Returns the ascending sort key, which is NULL for an empty value. Text keys need a collator instead. */
+function getOptionPosition({ options }: Field, choiceExpression: string): SqlFragment {
+  const branches = options.map((_option, position) => `WHEN ${JSON_PARAMETER} THEN ${position}`);
+  return {
+    sql: `CASE ${choiceExpression} ${branches.join(' ')} END`,
+    parameters: options.map((option) => JSON.stringify(option)),
+  };
+}
+
+/** Returns the ascending sort key, which is NULL for an empty value. For text it only approximates locale order. */
 export function getSortExpression(field: Field): SqlFragment {
   const value = getValueExpression(field);
   switch (FIELD_TYPE_DEFINITIONS[field.type].comparison) {
     case 'text':
+      return { sql: `${value} COLLATE NOCASE`, parameters: [] };
     case 'number':
     case 'day':
       return { sql: value, parameters: [] };
@@ -55,12 +64,11 @@ export function getSortExpression(field: Field): SqlFragment {
     case 'presence':
       return { sql: `iif(${value} IS NULL, NULL, 1)`, parameters: [] };
     case 'option':
-    case 'optionList':
+      return getOptionPosition(field, value);
+    case 'optionList': {
       // A multi-choice value sorts by its earliest option.
-      return {
-        sql: `(SELECT min(option.key) FROM json_each(field_values, ${getValuePath(field)}) AS choice
-               JOIN json_each(?) AS option ON option.value = choice.value)`,
-        parameters: [JSON.stringify(field.options)],
-      };
+      const { sql, parameters } = getOptionPosition(field, 'value');
+      return { sql: `(SELECT min(${sql}) FROM json_each(field_values, ${getValuePath(field)}))`, parameters };
+    }
   }
 }

@@ -2,6 +2,7 @@ import type { SqlConnection } from '@/platform/database';
 import type { Field } from '@/types/field';
 import type { Library } from '@/types/library';
 
+import { dropFieldIndexes } from './fieldIndexes';
 import { getRecordKeyRange, queryJsonArray, queryJsonRows, type StoredLibrary } from './sql';
 
 export interface LibraryTable {
@@ -55,6 +56,7 @@ export function createLibraryTable(connection: SqlConnection): LibraryTable {
         [library.id, JSON.stringify(library)],
       );
       if (!row) throw new Error(`Upsert returned no row: libraryId=${library.id}`);
+      await dropFieldIndexes(connection, row.key);
       await connection.run('DELETE FROM fields WHERE library_id = ?', [library.id]);
       await connection.run(
         `INSERT INTO fields (id, library_id, data) SELECT value ->> 'id', ?, value FROM json_each(?)`,
@@ -85,8 +87,9 @@ export function createLibraryTable(connection: SqlConnection): LibraryTable {
         'DELETE FROM libraries WHERE id = ? RETURNING key',
         [libraryId],
       );
-      if (row)
-        await connection.run('DELETE FROM records WHERE key BETWEEN ? AND ?', getRecordKeyRange(row.key));
+      if (!row) return;
+      await dropFieldIndexes(connection, row.key);
+      await connection.run('DELETE FROM records WHERE key BETWEEN ? AND ?', getRecordKeyRange(row.key));
     },
   };
 }

@@ -6,10 +6,9 @@ import type { Field } from '@/types/field';
 import type { Filter, FilterBound, RecordCriteria } from '@/types/viewState';
 
 import { getFilterExpression, getValueExpression, getValuePath } from './fieldExpressions';
-import { getRecordKeyRange, type SqlFragment, type StoredLibrary } from './sql';
+import { getIndexCondition } from './fieldIndexes';
+import { getRecordKeyRange, JSON_PARAMETER, type SqlFragment, type StoredLibrary } from './sql';
 
-// Bounds pass through SQLite's JSON parser, as stored values do, so equal numbers compare equal.
-const JSON_PARAMETER = `(? ->> '$')`;
 const COMPARISON_SYMBOLS = { equals: '=', lessThan: '<', greaterThan: '>' };
 
 function encodeBound(field: Field, bound: FilterBound): string {
@@ -60,13 +59,9 @@ function buildFilterCondition(field: Field, filter: Filter): SqlFragment {
   }
 }
 
-/** Builds the WHERE condition for a library's records that match `criteria` and are not deleted. */
-export function buildRecordCondition({ key, fields }: StoredLibrary, criteria: RecordCriteria): SqlFragment {
-  const conditions: SqlFragment[] = [
-    { sql: 'records.key BETWEEN ? AND ? AND +deleted_at IS NULL', parameters: getRecordKeyRange(key) },
-  ];
-  const searchWords = getSearchWords(criteria.searchText);
-  for (const word of new Set(searchWords)) {
+function buildCriteriaConditions(fields: readonly Field[], criteria: RecordCriteria): SqlFragment[] {
+  const conditions: SqlFragment[] = [];
+  for (const word of new Set(getSearchWords(criteria.searchText))) {
     conditions.push({ sql: 'instr(search_text, ?) > 0', parameters: [word] });
   }
   for (const filter of criteria.filters) {
@@ -75,8 +70,32 @@ export function buildRecordCondition({ key, fields }: StoredLibrary, criteria: R
     const applicableFilter = normalizeFilter(filter, field);
     if (field && applicableFilter) conditions.push(buildFilterCondition(field, applicableFilter));
   }
+  return conditions;
+}
+
+export function isMatchingAllRecords({ fields }: StoredLibrary, criteria: RecordCriteria): boolean {
+  return buildCriteriaConditions(fields, criteria).length === 0;
+}
+
+/**
+ * Builds the FROM and WHERE clauses for a library's records that match `criteria` and are not deleted.
+ * With a null `indexName` it scans the library in key order, which decrypts each page once.
+ */
+export function buildRecordSource(
+  { key, fields }: StoredLibrary,
+  criteria: RecordCriteria,
+  indexName: string | null,
+): SqlFragment {
+  const source: SqlFragment =
+    indexName === null
+      ? {
+          sql: 'FROM records WHERE records.key BETWEEN ? AND ? AND +deleted_at IS NULL',
+          parameters: getRecordKeyRange(key),
+        }
+      : { sql: `FROM records INDEXED BY ${indexName} WHERE ${getIndexCondition(key)}`, parameters: [] };
+  const fragments = [source, ...buildCriteriaConditions(fields, criteria)];
   return {
-    sql: conditions.map((condition) => condition.sql).join(' AND '),
-    parameters: conditions.flatMap((condition) => condition.parameters),
+    sql: fragments.map((fragment) => fragment.sql).join(' AND '),
+    parameters: fragments.flatMap((fragment) => fragment.parameters),
   };
 }

@@ -1,14 +1,17 @@
 import { FIELD_TYPE_DEFINITIONS } from '@/domain/fieldTypes';
 import { findField } from '@/domain/fieldValues';
-import { sortKeysByText } from '@/domain/textSort';
+import { sortKeysByText, type TextSortRow } from '@/domain/textSort';
 import type { SqlConnection } from '@/platform/database';
+import type { Clock } from '@/platform/system';
+import { createTimeSlicer } from '@/platform/timeSlicer';
 import type { Field } from '@/types/field';
 import type { FieldValue, RecordKey } from '@/types/record';
 import type { RecordCriteria, RecordQuery } from '@/types/viewState';
 
 import { getDayExpression, getSortExpression, getValuePath } from './fieldExpressions';
-import { buildRecordCondition } from './recordConditions';
-import { queryJsonArray, queryJsonRows, type StoredLibrary } from './sql';
+import type { IndexProvider } from './fieldIndexes';
+import { buildRecordSource, isMatchingAllRecords } from './recordConditions';
+import { queryJsonArray, queryJsonRows, type SqlFragment, type StoredLibrary } from './sql';
 
 /** Parallel arrays: `columns[fieldIndex][rowIndex]` belongs to `keys[rowIndex]`. An empty value is null. */
 export interface RecordColumns {
@@ -37,77 +40,144 @@ export interface RecordQueries {
   ): Promise<Record<string, number>>;
 }
 
-const NEWEST_FIRST = 'created_at DESC, records.key DESC';
+const CREATION_INDEX = 'records_by_creation';
+const NEWEST_FIRST = 'created_at DESC, key DESC';
 
-export function createRecordQueries(connection: SqlConnection): RecordQueries {
-  async function listColumns(
+export function createRecordQueries(
+  connection: SqlConnection,
+  clock: Clock,
+  provideIndex: IndexProvider,
+): RecordQueries {
+  function provideDayIndex({ key }: StoredLibrary, dateField: Field): Promise<string | null> {
+    return provideIndex({ libraryKey: key, role: 'day', columns: getDayExpression(dateField) });
+  }
+
+  /**
+   * An index pays only if it covers the query or narrows it to few rows: looking up every row in index order
+   * decrypts the same pages repeatedly. `provideCoveringIndex` is called when the criteria match all records.
+   */
+  async function selectSource(
     storedLibrary: StoredLibrary,
     criteria: RecordCriteria,
-    fields: readonly Field[],
-  ): Promise<RecordColumns> {
-    const condition = buildRecordCondition(storedLibrary, criteria);
-    const selections = fields.map(
-      (field, index) => `, field_values -> ${getValuePath(field)} AS value${index}`,
-    );
-    const aggregates = fields.map((_field, index) => `json_group_array(json(value${index}))`);
-    const [result] = await queryJsonRows<RecordColumns>(
+    provideCoveringIndex: () => Promise<string | null> | string | null,
+  ): Promise<SqlFragment> {
+    if (isMatchingAllRecords(storedLibrary, criteria)) {
+      return buildRecordSource(storedLibrary, criteria, await provideCoveringIndex());
+    }
+    const calendarField = findField(storedLibrary.fields, storedLibrary.library.calendarFieldId);
+    const isOneDay =
+      calendarField &&
+      criteria.filters.some(({ fieldId, op }) => fieldId === calendarField.id && op === 'equals');
+    const indexName = isOneDay ? await provideDayIndex(storedLibrary, calendarField) : null;
+    return buildRecordSource(storedLibrary, criteria, indexName);
+  }
+
+  async function listKeysNewestFirst(storedLibrary: StoredLibrary, query: RecordQuery): Promise<RecordKey[]> {
+    const source = await selectSource(storedLibrary, query, () => CREATION_INDEX);
+    return queryJsonArray(
       connection,
-      `SELECT json_object('keys', json_group_array(key), 'columns', json_array(${aggregates.join(', ')})) AS json
-       FROM (SELECT key ${selections.join('')} FROM records WHERE ${condition.sql} ORDER BY created_at, key)`,
-      condition.parameters,
+      `SELECT json_group_array(key) AS json FROM (SELECT key ${source.sql} ORDER BY ${NEWEST_FIRST})`,
+      source.parameters,
     );
-    return result ?? { keys: [], columns: [] };
+  }
+
+  async function listKeysByField(
+    storedLibrary: StoredLibrary,
+    query: RecordQuery,
+    sortField: Field,
+    languageTag: string,
+  ): Promise<RecordKey[]> {
+    const sortKey = getSortExpression(sortField);
+    const direction = query.sortDir === 'asc' ? 'ASC' : 'DESC';
+    const columns = `${sortKey.sql} ${direction}, ${NEWEST_FIRST}`;
+    const source = await selectSource(storedLibrary, query, () =>
+      sortKey.parameters.length === 0
+        ? provideIndex({ libraryKey: storedLibrary.key, role: 'sort', columns })
+        : null,
+    );
+    const orderedRows = `(
+      SELECT key, created_at, ${sortKey.sql} AS sort_key ${source.sql}
+      ORDER BY sort_key ${direction} NULLS LAST, ${NEWEST_FIRST})`;
+    const parameters = [...sortKey.parameters, ...source.parameters];
+    if (FIELD_TYPE_DEFINITIONS[sortField.type].comparison !== 'text') {
+      return queryJsonArray(
+        connection,
+        `SELECT json_group_array(key) AS json FROM ${orderedRows}`,
+        parameters,
+      );
+    }
+
+    // SQLite has no locale collation. Its ASCII order leaves few corrections for the collator.
+    const [{ textRows, emptyKeys } = { textRows: [], emptyKeys: [] }] = await queryJsonRows<{
+      textRows: TextSortRow[];
+      emptyKeys: RecordKey[];
+    }>(
+      connection,
+      `SELECT json_object(
+         'textRows', json_group_array(json_array(key, sort_key, created_at)) FILTER (WHERE sort_key IS NOT NULL),
+         'emptyKeys', json_group_array(key) FILTER (WHERE sort_key IS NULL)
+       ) AS json FROM ${orderedRows}`,
+      parameters,
+    );
+    const textKeys = await sortKeysByText(textRows, query.sortDir, languageTag, createTimeSlicer(clock));
+    return textKeys.concat(emptyKeys);
   }
 
   return {
-    listColumns,
-
     async count(storedLibrary, criteria) {
-      const condition = buildRecordCondition(storedLibrary, criteria);
+      const source = await selectSource(storedLibrary, criteria, () => CREATION_INDEX);
       const [row] = await connection.query<{ count: number }>(
-        `SELECT count(*) AS count FROM records WHERE ${condition.sql}`,
-        condition.parameters,
+        `SELECT count(*) AS count ${source.sql}`,
+        source.parameters,
       );
       return row?.count ?? 0;
     },
 
     async hasMatch(storedLibrary, criteria, recordId) {
-      const condition = buildRecordCondition(storedLibrary, criteria);
-      const rows = await connection.query(`SELECT 1 FROM records WHERE id = ? AND ${condition.sql}`, [
+      const source = buildRecordSource(storedLibrary, criteria, null);
+      const rows = await connection.query(`SELECT 1 ${source.sql} AND id = ?`, [
+        ...source.parameters,
         recordId,
-        ...condition.parameters,
       ]);
       return rows.length > 0;
     },
 
-    async listKeys(storedLibrary, query, languageTag) {
+    listKeys(storedLibrary, query, languageTag) {
       const sortField = findField(storedLibrary.fields, query.sortFieldId);
-      if (sortField && FIELD_TYPE_DEFINITIONS[sortField.type].comparison === 'text') {
-        const { keys, columns } = await listColumns(storedLibrary, query, [sortField]);
-        const texts = (columns[0] ?? []) as (string | null)[];
-        return sortKeysByText(keys.reverse(), texts.reverse(), query.sortDir, languageTag);
-      }
+      return sortField
+        ? listKeysByField(storedLibrary, query, sortField, languageTag)
+        : listKeysNewestFirst(storedLibrary, query);
+    },
 
-      const condition = buildRecordCondition(storedLibrary, query);
-      const sortExpression = sortField && getSortExpression(sortField);
-      const direction = query.sortDir === 'asc' ? 'ASC' : 'DESC';
-      const fieldOrder = sortExpression ? `${sortExpression.sql} ${direction} NULLS LAST,` : '';
-      return queryJsonArray(
-        connection,
-        `SELECT json_group_array(key) AS json
-         FROM (SELECT key FROM records WHERE ${condition.sql} ORDER BY ${fieldOrder} ${NEWEST_FIRST})`,
-        [...condition.parameters, ...(sortExpression?.parameters ?? [])],
+    async listColumns(storedLibrary, criteria, fields) {
+      const source = await selectSource(storedLibrary, criteria, () => null);
+      const selections = fields.map(
+        (field, index) => `, field_values -> ${getValuePath(field)} AS value${index}`,
       );
+      const aggregates = fields.map((_field, index) => `json_group_array(json(value${index}))`);
+      const [result] = await queryJsonRows<RecordColumns>(
+        connection,
+        `SELECT json_object('keys', json_group_array(key), 'columns', json_array(${aggregates.join(', ')})) AS json
+         FROM (SELECT key ${selections.join('')} ${source.sql} ORDER BY created_at, key)`,
+        source.parameters,
+      );
+      return result ?? { keys: [], columns: [] };
     },
 
     async countByDay(storedLibrary, criteria, dateField, dayRange) {
-      const condition = buildRecordCondition(storedLibrary, criteria);
-      const rows = await connection.query<{ day: string; count: number }>(
-        `SELECT ${getDayExpression(dateField)} AS day, count(*) AS count FROM records
-         WHERE ${condition.sql} AND day BETWEEN ? AND ? GROUP BY day`,
-        [...condition.parameters, ...dayRange],
+      const source = buildRecordSource(
+        storedLibrary,
+        criteria,
+        await provideDayIndex(storedLibrary, dateField),
       );
-      return Object.fromEntries(rows.map((row) => [row.day, row.count]));
+      const [counts] = await queryJsonRows<Record<string, number>>(
+        connection,
+        `SELECT json_group_object(day, count) AS json FROM (
+           SELECT ${getDayExpression(dateField)} AS day, count(*) AS count
+           ${source.sql} AND day BETWEEN ? AND ? GROUP BY day)`,
+        [...source.parameters, ...dayRange],
+      );
+      return counts ?? {};
     },
   };
 }

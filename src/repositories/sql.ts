@@ -3,6 +3,9 @@ import type { LibrarySchema } from '@/types/library';
 
 const RECORD_KEYS_PER_LIBRARY = 2 ** 32;
 
+/** A JSON-encoded parameter. It passes through SQLite's JSON parser, as stored values do, so equal values compare equal. */
+export const JSON_PARAMETER = `(? ->> '$')`;
+
 /** A library's schema, with the row number that its record keys derive from. */
 export interface StoredLibrary extends LibrarySchema {
   key: number;

@@ -1,5 +1,7 @@
 import type { SqlConnection } from '@/platform/database';
+import { systemClock } from '@/platform/systemClock';
 
+import { ensureFieldIndex } from './fieldIndexes';
 import type { LibraryRepository } from './LibraryRepository';
 import { migrateDatabase } from './migrations';
 import { createTables } from './tables';
@@ -13,7 +15,10 @@ const CONNECTION_SETTINGS = `
   PRAGMA cache_size = -16384;`;
 
 /** Migrates the database and takes ownership of `connection`, which is closed on failure. */
-export async function openLibraryRepository(connection: SqlConnection): Promise<LibraryRepository> {
+export async function openLibraryRepository(
+  connection: SqlConnection,
+  clock = systemClock,
+): Promise<LibraryRepository> {
   try {
     await migrateDatabase(connection);
     await connection.execute(CONNECTION_SETTINGS);
@@ -22,7 +27,9 @@ export async function openLibraryRepository(connection: SqlConnection): Promise<
     throw error;
   }
 
-  const tables = createTables(connection);
+  const readTables = createTables(connection, clock, (index) => ensureFieldIndex(connection, index));
+  // A query inside a transaction scans, since ensureFieldIndex must not run there.
+  const writeTables = createTables(connection, clock, () => Promise.resolve(null));
   let queueTail: Promise<unknown> = Promise.resolve();
 
   function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
@@ -33,8 +40,8 @@ export async function openLibraryRepository(connection: SqlConnection): Promise<
   }
 
   return {
-    read: (operation) => enqueueOperation(() => operation(tables)),
-    write: (operation) => enqueueOperation(() => runTransaction(connection, () => operation(tables))),
+    read: (operation) => enqueueOperation(() => operation(readTables)),
+    write: (operation) => enqueueOperation(() => runTransaction(connection, () => operation(writeTables))),
     close: () => enqueueOperation(() => connection.close()),
   };
 }

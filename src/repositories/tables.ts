@@ -1,8 +1,10 @@
 import type { SqlConnection } from '@/platform/database';
+import type { Clock } from '@/platform/system';
 import type { ViewState } from '@/types/viewState';
 
 import { type AttachmentTable, createAttachmentTable } from './attachmentTable';
 import { createDraftTable, type DraftTable } from './draftTable';
+import type { IndexProvider } from './fieldIndexes';
 import { createLibraryTable, type LibraryTable } from './libraryTable';
 import { createLibraryValueTable, type LibraryValueTable } from './libraryValueTable';
 import { createRecordQueries, type RecordQueries } from './recordQueries';
@@ -21,11 +23,11 @@ export interface Tables {
   settings: SettingsTable;
 }
 
-export function createTables(connection: SqlConnection): Tables {
+export function createTables(connection: SqlConnection, clock: Clock, provideIndex: IndexProvider): Tables {
   return {
     libraries: createLibraryTable(connection),
     records: createRecordTable(connection),
-    recordQueries: createRecordQueries(connection),
+    recordQueries: createRecordQueries(connection, clock, provideIndex),
     attachments: createAttachmentTable(connection),
     drafts: createDraftTable(connection),
     viewStates: createLibraryValueTable(connection, 'view_states'),
