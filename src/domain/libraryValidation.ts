@@ -64,13 +64,30 @@ export const libraryDefinitionSchema = yup.object({
     }),
 });
 
-/** Throws a `UserFacingError` with the first message when `value` does not satisfy `schema`. */
-export function assertValid(schema: yup.Schema, value: unknown): void {
+/** Returns the first message when `value` does not satisfy `schema`. */
+function getValidationMessage(schema: yup.Schema, value: unknown): string | undefined {
   try {
     schema.validateSync(value);
+    return undefined;
   } catch (error) {
-    throw yup.ValidationError.isError(error) ? new UserFacingError(error.message) : error;
+    if (yup.ValidationError.isError(error)) return error.message;
+    throw error;
   }
+}
+
+export function getLibraryNameError(name: string): string | undefined {
+  return getValidationMessage(libraryNameSchema, name);
+}
+
+/** Returns the message for adding the option `name` to a field that has `otherNames`. */
+export function getOptionNameError(name: string, otherNames: readonly string[]): string | undefined {
+  return getValidationMessage(optionsSchema, [...otherNames, name]);
+}
+
+/** Throws a `UserFacingError` with the first message when `value` does not satisfy `schema`. */
+export function assertValid(schema: yup.Schema, value: unknown): void {
+  const message = getValidationMessage(schema, value);
+  if (message !== undefined) throw new UserFacingError(message);
 }
 
 /** Trims text, and resets the properties that do not apply to the field's type. */

@@ -1,51 +1,77 @@
 import { type ReactElement, useState } from 'react';
 
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { LibraryGrid } from '@/components/home/LibraryGrid';
+import { LibraryMenu } from '@/components/home/LibraryMenu';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
-import { Header } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
-import { MenuSheet } from '@/components/ui/MenuSheet';
-import { Row } from '@/components/ui/Row';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
+import { getLibraryIcon } from '@/constants/libraryIcons';
+import { SIZES, SPACING } from '@/constants/tokens';
+import { usePlatform } from '@/contexts/ServicesContext';
 import { useAppQuery } from '@/hooks/useServiceQuery';
 import type { ScreenProps } from '@/navigation/routes';
 import { listLibraries } from '@/services/libraries';
 import { resetLibraryScreenState } from '@/stores/libraryScreenStore';
-import { formatEntryCount } from '@/utils/phrases';
+import type { LibrarySummary } from '@/types/library';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
-  const { data: summaries = [] } = useAppQuery(['libraries'], listLibraries);
+  const { haptics } = usePlatform();
+  const { data: summaries, error, refetch } = useAppQuery(['libraries'], listLibraries);
+  const [menuLibraryId, setMenuLibraryId] = useState<string | null>(null);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const openLibrary = (libraryId: string): void => {
-    resetLibraryScreenState(libraryId);
-    navigation.navigate('Library', { libraryId });
+  const libraryCount = summaries?.length ?? 0;
+  const openNewLibrary = (): void => navigation.navigate('NewLibrary');
+
+  const openLibrary = ({ library }: LibrarySummary): void => {
+    resetLibraryScreenState(library.id);
+    navigation.navigate('Library', { libraryId: library.id });
   };
+
+  const openMenu = ({ library }: LibrarySummary): void => {
+    haptics.playSelection();
+    setMenuLibraryId(library.id);
+    setIsMenuVisible(true);
+  };
+
+  const renderContent = (): ReactElement => {
+    if (error)
+      return <ErrorState title="Your libraries couldn’t be loaded" error={error} onRetry={refetch} />;
+    if (!summaries) return <LoadingState shape="cards" />;
+    if (libraryCount === 0) {
+      return (
+        <EmptyState
+          icon={getLibraryIcon('monitor-weight')}
+          sideIcons={[getLibraryIcon('restaurant'), getLibraryIcon('vpn-key')]}
+          title="Create your first library"
+          message="Keep track of anything, with the fields you choose. It all stays on this phone."
+        >
+          <Button label="New library" icon="add" onPress={openNewLibrary} />
+        </EmptyState>
+      );
+    }
+    return (
+      <>
+        <LibraryGrid summaries={summaries} onOpen={openLibrary} onOpenMenu={openMenu} />
+        <FloatingButton label="New library" isLabelVisible onPress={openNewLibrary} />
+      </>
+    );
+  };
+
   return (
     <Screen
-      header={
-        <Header title="Fieldkeep">
-          <IconButton
-            icon="search"
-            label="Search all libraries"
-            onPress={() => navigation.navigate('Search')}
-          />
-          <IconButton icon="more-vert" label="Menu" onPress={() => setIsMenuVisible(true)} />
-        </Header>
-      }
+      header={<HomeHeader libraryCount={libraryCount} />}
+      snackbarOffset={libraryCount > 0 ? SIZES.floatingButton + SPACING.lg : 0}
     >
-      {summaries.map(({ library, recordCount }) => (
-        <Row
-          key={library.id}
-          label={library.name}
-          value={recordCount === null ? 'Locked' : formatEntryCount(recordCount)}
-          onPress={() => openLibrary(library.id)}
-        />
-      ))}
-      <FloatingButton label="New library" isLabelVisible onPress={() => navigation.navigate('NewLibrary')} />
-      <MenuSheet
-        title="Fieldkeep"
+      {renderContent()}
+      <LibraryMenu
+        summaries={summaries ?? []}
+        libraryId={menuLibraryId}
         isVisible={isMenuVisible}
         onClose={() => setIsMenuVisible(false)}
-        items={[{ label: 'Backup & Restore', icon: 'backup', onSelect: () => navigation.navigate('Backup') }]}
       />
     </Screen>
   );
