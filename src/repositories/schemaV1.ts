@@ -72,4 +72,54 @@ export const SCHEMA_V1 = `
     data TEXT NOT NULL
   );
 
+  -- The contents of a restored locked library, which stay encrypted until its first unlock.
+  CREATE TABLE pending_chunks (
+    file_name TEXT PRIMARY KEY,
+    library_id TEXT NOT NULL REFERENCES libraries (id) ON DELETE CASCADE,
+    -- The StoredChunk entity as JSON.
+    data TEXT NOT NULL
+  );
+  CREATE INDEX pending_chunks_by_library ON pending_chunks (library_id);
+  CREATE TRIGGER release_pending_chunk_file AFTER DELETE ON pending_chunks BEGIN
+    INSERT INTO released_files VALUES (old.file_name);
+  END;
+
+  -- A staging area holds a backup's contents between validation and commit. The tables are not TEMP,
+  -- since SQLCipher keeps those in memory. Each data column is the entity as JSON.
+  CREATE TABLE staging_areas (
+    key INTEGER PRIMARY KEY AUTOINCREMENT,
+    parent_key INTEGER REFERENCES staging_areas (key) ON DELETE CASCADE
+  );
+
+  CREATE TABLE staged_records (
+    key INTEGER PRIMARY KEY,
+    staging_key INTEGER NOT NULL REFERENCES staging_areas (key) ON DELETE CASCADE,
+    library_id TEXT NOT NULL,
+    id TEXT NOT NULL,
+    data TEXT NOT NULL
+  );
+  CREATE INDEX staged_records_by_library ON staged_records (staging_key, library_id);
+
+  CREATE TABLE staged_attachments (
+    staging_key INTEGER NOT NULL REFERENCES staging_areas (key) ON DELETE CASCADE,
+    record_id TEXT NOT NULL,
+    id TEXT NOT NULL,
+    data TEXT NOT NULL
+  );
+  CREATE INDEX staged_attachments_by_record ON staged_attachments (staging_key, record_id);
+  CREATE TRIGGER release_staged_attachment_file AFTER DELETE ON staged_attachments BEGIN
+    INSERT INTO released_files VALUES (old.data ->> 'fileName');
+  END;
+
+  CREATE TABLE staged_chunks (
+    staging_key INTEGER NOT NULL REFERENCES staging_areas (key) ON DELETE CASCADE,
+    library_id TEXT NOT NULL,
+    data TEXT NOT NULL
+  );
+  CREATE INDEX staged_chunks_by_library ON staged_chunks (staging_key, library_id);
+  CREATE TRIGGER release_staged_chunk_file AFTER DELETE ON staged_chunks
+  WHEN NOT EXISTS (SELECT 1 FROM pending_chunks WHERE file_name = old.data ->> 'fileName') BEGIN
+    INSERT INTO released_files VALUES (old.data ->> 'fileName');
+  END;
+
   CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL)`;

@@ -7,9 +7,11 @@ import { createDraftTable, type DraftTable } from './draftTable';
 import type { IndexProvider } from './fieldIndexes';
 import { createLibraryTable, type LibraryTable } from './libraryTable';
 import { createLibraryValueTable, type LibraryValueTable } from './libraryValueTable';
+import { createPendingChunkTable, type PendingChunkTable } from './pendingChunkTable';
 import { createRecordQueries, type RecordQueries } from './recordQueries';
 import { createRecordTable, type RecordTable } from './recordTable';
 import { createSettingsTable, type SettingsTable } from './settingsTable';
+import { createStagingTable, type StagingTable } from './stagingTable';
 
 export interface Tables {
   libraries: LibraryTable;
@@ -20,6 +22,8 @@ export interface Tables {
   viewStates: LibraryValueTable<ViewState>;
   /** Keys in base64. */
   backupKeys: LibraryValueTable<string>;
+  pendingChunks: PendingChunkTable;
+  staging: StagingTable;
   settings: SettingsTable;
 }
 
@@ -32,6 +36,8 @@ export function createTables(connection: SqlConnection, clock: Clock, provideInd
     drafts: createDraftTable(connection),
     viewStates: createLibraryValueTable(connection, 'view_states'),
     backupKeys: createLibraryValueTable(connection, 'backup_keys'),
+    pendingChunks: createPendingChunkTable(connection),
+    staging: createStagingTable(connection),
     settings: createSettingsTable(connection),
   };
 }

@@ -55,7 +55,11 @@ async function deleteExpiredData(context: ServiceContext): Promise<void> {
   ).toISOString();
   const referencedFiles = await runWrite(context, async (tables) => {
     await tables.records.purgeDeletedBefore(expiryTimestamp);
-    return new Set(await tables.attachments.listReferencedFiles());
+    await tables.staging.deleteAll();
+    return new Set([
+      ...(await tables.attachments.listReferencedFiles()),
+      ...(await tables.pendingChunks.listFiles()),
+    ]);
   });
   const fileNames = await files.list(context.photoDirectory);
   await deletePhotoFiles(

@@ -1,0 +1,72 @@
+import type { Field } from '@/types/field';
+import type { LibraryRecord, RecordValues } from '@/types/record';
+
+import { convertValue } from '../conversion';
+import type { TextFormat } from '../fieldTypes/definition';
+import { findField } from '../fieldValues';
+
+type Side = 'phone' | 'file';
+
+/** A field of the merged schema, with its definition on each side that has it. */
+export interface FieldMapping extends Record<Side, Field | undefined> {
+  merged: Field;
+}
+
+export interface MergedValues {
+  values: RecordValues;
+  /** Values whose field changed type, and that fit the new type or were cleared. */
+  convertedCount: number;
+  clearedCount: number;
+}
+
+/** A tie keeps the phone's copy. It applies to libraries and to records. */
+export function isFileCopyNewer(
+  phoneCopy: Pick<LibraryRecord, 'updatedAt'>,
+  fileCopy: Pick<LibraryRecord, 'updatedAt'>,
+): boolean {
+  return fileCopy.updatedAt > phoneCopy.updatedAt;
+}
+
+export function mapFields(mergedFields: readonly Field[], sides: Record<Side, Field[]>): FieldMapping[] {
+  return mergedFields.map((merged) => ({
+    merged,
+    phone: findField(sides.phone, merged.id),
+    file: findField(sides.file, merged.id),
+  }));
+}
+
+/** Takes each value from the `winner` copy, or from the other copy for a field that the winner's schema lacks. */
+export function mergeValues(
+  mappings: readonly FieldMapping[],
+  copies: Partial<Record<Side, RecordValues>>,
+  winner: Side,
+  format: TextFormat,
+): MergedValues {
+  const result: MergedValues = { values: {}, convertedCount: 0, clearedCount: 0 };
+  const loser = winner === 'phone' ? 'file' : 'phone';
+  for (const mapping of mappings) {
+    const side = mapping[winner] ? winner : loser;
+    const sourceField = mapping[side];
+    const sourceValues = copies[side];
+    if (!sourceField || !sourceValues) continue;
+
+    const sourceValue = sourceValues[sourceField.id];
+    const value = convertValue(sourceValue, sourceField, mapping.merged, format);
+    if (value !== undefined) result.values[sourceField.id] = value;
+    if (sourceValue === undefined || sourceField.type === mapping.merged.type) continue;
+    if (value === undefined) result.clearedCount += 1;
+    else result.convertedCount += 1;
+  }
+  return result;
+}
+
+export function haveEqualValues(
+  mappings: readonly FieldMapping[],
+  first: RecordValues,
+  second: RecordValues,
+): boolean {
+  return mappings.every(
+    ({ merged: { id } }) =>
+      first[id] === second[id] || JSON.stringify(first[id]) === JSON.stringify(second[id]),
+  );
+}
