@@ -25,10 +25,9 @@ export function splitChoiceList(text: string): string[] {
 
 /** Returns the options that `text` lists, or null when any item is not an option. */
 export function parseChoiceList(text: string, options: readonly string[]): string[] | null {
-  const singleOption = findOption(text, options);
-  if (singleOption !== undefined) return [singleOption];
   const choices = splitChoiceList(text).map((item) => findOption(item, options));
-  return choices.length > 0 && choices.every((choice) => choice !== undefined)
-    ? removeDuplicates(choices)
-    : null;
+  if (choices.length > 0 && choices.every((choice) => choice !== undefined)) return removeDuplicates(choices);
+  // Text from elsewhere does not escape the separators inside an option.
+  const singleOption = findOption(text, options);
+  return singleOption === undefined ? null : [singleOption];
 }

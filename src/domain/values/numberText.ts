@@ -3,9 +3,10 @@ import type { NumberSeparators } from '@/types/locale';
 
 // An exponent needs its sign, as JavaScript and spreadsheets write it, so that a code like 12E5 is not a number.
 const NUMBER_PATTERN = /^([+-]?)([\d.,' ]+)(e[+-]\d{1,3})?$/i;
-const PLAIN_DECIMAL_PATTERN = /^(\d+\.?\d*|\.\d+)$/;
+const PLAIN_DECIMAL_PATTERN = /^(\d+(\.\d*)?|\.\d+)$/;
 // Groups of three, or the Indian form 12,34,567.
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}(_\d{3})+$|^[1-9]\d?(_\d{2})+_\d{3}$/;
+const AMBIGUOUS_NUMBER_PATTERN = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 const MIN_GROUPED_DIGIT_COUNT = 5;
 
 /** Maps the digits, signs and separators of other keyboards to ASCII. */
@@ -39,21 +40,28 @@ function toPlainDecimal(
   return PLAIN_DECIMAL_PATTERN.test(plainDecimal) ? plainDecimal : null;
 }
 
+function getOtherSeparator(separator: string): '.' | ',' {
+  return separator === '.' ? ',' : '.';
+}
+
 function getSignificantDigits(numberText: string): string {
   return numberText.replace(/e.*|\D/gi, '').replace(/^0+|0+$/g, '');
 }
 
 /** Returns null when `text` is not a number, or has digits that a float would alter. */
 export function parseNumber(text: string, separators: NumberSeparators): number | null {
+  // Most numbers in a file are already in JavaScript's syntax, and are too short to lose a digit.
+  const isPlain = text.length <= MAX_SIGNIFICANT_DIGITS && PLAIN_DECIMAL_PATTERN.test(text);
+  if (isPlain && separators.decimalSeparator === '.') return Number(text);
+
   const match = NUMBER_PATTERN.exec(normalizeSymbols(text).trim());
   if (!match) return null;
   const [, sign = '', digitText = '', exponent = ''] = match;
   const decimalSeparator = normalizeSymbols(separators.decimalSeparator);
-  const alternateSeparator = decimalSeparator === '.' ? ',' : '.';
   const plainDecimal =
     toPlainDecimal(digitText, decimalSeparator, normalizeSymbols(separators.groupingSeparator)) ??
     // A single separator that cannot be grouping is the decimal point.
-    toPlainDecimal(digitText, alternateSeparator, ' ');
+    toPlainDecimal(digitText, getOtherSeparator(decimalSeparator), ' ');
   if (plainDecimal === null) return null;
 
   const value = Number(`${sign}${plainDecimal}${exponent}`);
@@ -62,6 +70,20 @@ export function parseNumber(text: string, separators: NumberSeparators): number 
     (Number.isFinite(value) && getSignificantDigits(String(value)) === getSignificantDigits(plainDecimal));
   // Adding 0 turns -0 into 0.
   return isExact ? value + 0 : null;
+}
+
+/**
+ * Returns the decimal separator that a number's text proves, 'ambiguous' for text such as 1,234, and null
+ * for text that has no separator or is not a number.
+ */
+export function detectDecimalSeparator(text: string): '.' | ',' | 'ambiguous' | null {
+  const asciiText = normalizeSymbols(text);
+  const lastIndex = Math.max(asciiText.lastIndexOf('.'), asciiText.lastIndexOf(','));
+  if (lastIndex === -1 || !NUMBER_PATTERN.test(asciiText)) return null;
+  if (AMBIGUOUS_NUMBER_PATTERN.test(asciiText)) return 'ambiguous';
+  const lastSeparator = asciiText[lastIndex] === '.' ? '.' : ',';
+  // A repeated separator is grouping.
+  return asciiText.indexOf(lastSeparator) === lastIndex ? lastSeparator : getOtherSeparator(lastSeparator);
 }
 
 /** True for text such as a card number, which must not become a number without being typed as one. */
