@@ -1,7 +1,7 @@
 const iosPreset = require('jest-expo/ios/jest-preset');
 
 const [nodeModulesPattern, ...otherIgnorePatterns] = iosPreset.transformIgnorePatterns;
-const ES_MODULE_PACKAGES = 'd3-|internmap|stream-json|stream-chain';
+const ES_MODULE_PACKAGES = 'd3-|internmap';
 
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },

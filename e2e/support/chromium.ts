@@ -4,8 +4,8 @@ import path from 'node:path';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns `CHROMIUM_PATH`, or the first Chromium on `PATH`. */
-export function findChromium() {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+export function findChromium(): string {
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );

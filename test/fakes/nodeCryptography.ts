@@ -11,7 +11,9 @@ function trackOperation(name: keyof Cryptography['subtle']) {
       webcrypto.subtle,
       parameters,
     ) as Promise<unknown>;
-    const settlement = operation.catch(() => undefined).then(() => pendingOperations.delete(settlement));
+    const settlement: Promise<unknown> = operation
+      .catch(() => undefined)
+      .then(() => pendingOperations.delete(settlement));
     pendingOperations.add(settlement);
     return operation;
   };

@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { TEXT_VARIANTS } from '@/constants/tokens';
 import { createStylesHook, useTheme } from '@/contexts/ThemeContext';
@@ -18,6 +18,9 @@ export function BareTextInput({ style, ...inputProps }: BareTextInputProps): Rea
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.onSurfaceVariant}
       cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
+      // iOS takes the caret's colour from this; on Android it would be an opaque highlight.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : undefined}
       style={[styles.input, style]}
       {...inputProps}
     />

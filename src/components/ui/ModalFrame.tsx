@@ -41,7 +41,7 @@ export function ModalFrame({
       navigationBarTranslucent
       aria-label={label}
       animationType={isMotionReduced ? 'none' : 'fade'}
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       visible={isVisible}
       onRequestClose={onClose}
       onDismiss={hasDismissEvent ? onClosed : undefined}

@@ -40,10 +40,12 @@ export function Snackbar({ bottomOffset = 0 }: SnackbarProps): ReactElement | nu
   return (
     <KeyboardStickyView offset={{ opened: bottom }} style={[styles.container, { bottom }]}>
       <View role="alert" style={styles.snackbar}>
-        <Icon name={TONE_ICONS[tone]} size={20} color="background" />
-        <AppText variant="label" color="background" style={styles.text}>
-          {text}
-        </AppText>
+        <View style={styles.message}>
+          <Icon name={TONE_ICONS[tone]} size={20} color="background" />
+          <AppText variant="label" color="background" style={styles.text}>
+            {text}
+          </AppText>
+        </View>
         {action && (
           <Touchable
             style={styles.action}
@@ -85,7 +87,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     // Only the action takes touches, so the message never blocks the controls under it.
     pointerEvents: 'box-none',
   },
-  text: { flex: 1, paddingVertical: SPACING.md, pointerEvents: 'none' },
+  message: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, pointerEvents: 'none' },
+  text: { flex: 1, paddingVertical: SPACING.md },
   action: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,

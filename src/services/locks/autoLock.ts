@@ -11,7 +11,7 @@ import {
 } from './lockSession';
 
 /** The longest gap, in either order, between a resume and the dialog result that caused it. */
-export const DIALOG_RESULT_TIMEOUT_MS = 2000;
+export const DIALOG_RESULT_TIMEOUT_MS = 5000;
 
 /**
  * Runs a system picker, permission dialog or share sheet. Android reports these as the background,
