@@ -4,10 +4,13 @@ import { openStorage } from '@/services/startup';
 
 import { seedDemoLibraries } from './demoLibraries';
 import { seedEdgeLibraries } from './edgeLibraries';
+import { seedLargeLibrary, seedManyLibraries } from './largeLibraries';
 
 const SEEDERS: Record<string, (context: ServiceContext) => Promise<void>> = {
   demo: seedDemoLibraries,
   edge: seedEdgeLibraries,
+  large: seedLargeLibrary,
+  many: seedManyLibraries,
 };
 
 /** Each dataset has its own storage. The URL's `?dataset=` overrides the one that the npm script chose. */

@@ -23,3 +23,16 @@ export function normalizeFilter(filter: Filter, field: Field | undefined): Filte
   const bounds = filter.op === 'between' ? filter.value : [filter.value];
   return bounds.every((bound) => isValidBound(field, bound)) ? filter : null;
 }
+
+export function hasCriteria({ filters, searchText }: RecordCriteria): boolean {
+  return filters.length > 0 || searchText.trim() !== '';
+}
+
+/** Appends `filter`. It replaces an equal filter, and one on the same field that it could only contradict. */
+export function addFilter(filters: readonly Filter[], filter: Filter, field: Field): Filter[] {
+  const isExclusive = filter.value === null || field.type === 'singleChoice';
+  const isReplaced = (other: Filter): boolean =>
+    other.fieldId === field.id &&
+    (isExclusive || (other.op === filter.op && JSON.stringify(other.value) === JSON.stringify(filter.value)));
+  return [...filters.filter((other) => !isReplaced(other)), filter];
+}

@@ -37,6 +37,14 @@ export function findTitleField(fields: readonly Field[], values: RecordValues): 
   return candidates.find(({ field }) => !isChoiceField(field)) ?? candidates[0];
 }
 
+/** Returns the filled fields among the first three, apart from the title and photos. */
+export function listDetailFields(fields: readonly Field[], values: RecordValues): FilledField[] {
+  const titleField = findTitleField(fields, values)?.field;
+  return listFilledFields(fields.slice(0, SUMMARY_FIELD_COUNT), values).filter(
+    ({ field }) => field !== titleField && !isImageField(field),
+  );
+}
+
 export function getRecordTitle(fields: readonly Field[], values: RecordValues, locale: Locale): string {
   const titleField = findTitleField(fields, values);
   return titleField ? formatSummaryText(titleField, locale) : UNTITLED;

@@ -1,6 +1,6 @@
 import type { Field } from '@/types/field';
 import type { Library, ViewType } from '@/types/library';
-import type { ViewState } from '@/types/viewState';
+import type { SortDirection, ViewState } from '@/types/viewState';
 
 import { isChoiceField, isDateField, isNumberField } from './fieldTypes';
 import { findField } from './fieldValues';
@@ -19,6 +19,16 @@ export function isViewAvailable(view: ViewType, fields: readonly Field[]): boole
   if (view === 'calendar') return fields.some(isDateField);
   if (view === 'graph') return fields.some(isDateField) && fields.some(isNumberField);
   return true;
+}
+
+/** Returns the default view, or List while the library has too few records for that view to show anything. */
+export function getOpeningView({ defaultView }: Library, recordCount: number): ViewType {
+  return recordCount >= (defaultView === 'graph' ? 2 : 1) ? defaultView : 'list';
+}
+
+/** The latest date and the highest rating come first; other types ascend. */
+export function getDefaultDirection(field: Field): SortDirection {
+  return isDateField(field) || field.type === 'rating' ? 'desc' : 'asc';
 }
 
 export function isGroupableField(field: Field): boolean {
