@@ -7,7 +7,7 @@ import { migrateDatabase } from './migrations';
 import { createTables } from './tables';
 import { runTransaction } from './transaction';
 
-const CONNECTION_SETTINGS = `
+export const CONNECTION_SETTINGS = `
   PRAGMA journal_mode = WAL;
   PRAGMA journal_size_limit = 4194304;
   PRAGMA synchronous = FULL;
