@@ -5,9 +5,11 @@ import { ServicesContext } from '@/contexts/ServicesContext';
 import { connectQueryClient, createQueryClient } from '@/hooks/queryClient';
 import { useAppQuery } from '@/hooks/useServiceQuery';
 import type { ServiceContext } from '@/services/context';
+import { recoverPendingPhotos } from '@/services/draftPhotos';
 import { startAutoLock } from '@/services/locks/autoLock';
 import { startContentProtection } from '@/services/locks/contentProtection';
 import { getSettings } from '@/services/settings';
+import { showSnackbar } from '@/stores/snackbarStore';
 import type { Settings } from '@/types/settings';
 
 import { ThemeProvider } from './ThemeProvider';
@@ -17,6 +19,16 @@ interface ServicesProviderProps {
   /** Read during startup, so that the first paint has the chosen theme. */
   initialSettings: Settings;
   children: ReactNode;
+}
+
+async function reportRecoveredPhotos(context: ServiceContext): Promise<void> {
+  try {
+    const library = await recoverPendingPhotos(context);
+    if (library)
+      showSnackbar({ text: `Your photo is in the entry you were editing in ${library.name}.`, tone: 'info' });
+  } catch {
+    showSnackbar({ text: 'The photo you just took couldn’t be added. Take it again.', tone: 'error' });
+  }
 }
 
 function StoredThemeProvider({
@@ -36,6 +48,7 @@ export function ServicesProvider({
   useEffect(() => connectQueryClient(queryClient, context), [queryClient, context]);
   useEffect(() => startAutoLock(context), [context]);
   useEffect(() => startContentProtection(context), [context]);
+  useEffect(() => void reportRecoveredPhotos(context), [context]);
   return (
     <ServicesContext value={context}>
       <QueryClientProvider client={queryClient}>

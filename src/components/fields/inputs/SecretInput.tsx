@@ -1,0 +1,52 @@
+import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { PasswordField } from '@/components/ui/PasswordField';
+import { useCopy } from '@/hooks/useCopy';
+
+import { type FieldInputProps, getTextFieldProps } from '../fieldProps';
+import { PasswordGeneratorSheet } from './PasswordGeneratorSheet';
+
+export function SecretInput(props: FieldInputProps): ReactElement {
+  const { field, onChange } = props;
+  const fieldProps = getTextFieldProps(props);
+  const copyValue = useCopy(field);
+  const [isGeneratorVisible, setIsGeneratorVisible] = useState(false);
+
+  const openGenerator = (): void => {
+    Keyboard.dismiss();
+    setIsGeneratorVisible(true);
+  };
+
+  return (
+    <>
+      <PasswordField
+        {...fieldProps}
+        hidesLength
+        trailing={
+          <>
+            <IconButton
+              variant="muted"
+              icon="content-copy"
+              label={`Copy ${field.label}`}
+              isDisabled={fieldProps.value === ''}
+              onPress={() => copyValue(fieldProps.value)}
+            />
+            <IconButton
+              variant="muted"
+              icon="auto-awesome"
+              label={`Generate ${field.label}`}
+              onPress={openGenerator}
+            />
+          </>
+        }
+      />
+      <PasswordGeneratorSheet
+        isVisible={isGeneratorVisible}
+        onClose={() => setIsGeneratorVisible(false)}
+        onAccept={onChange}
+      />
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ScreenProps } from './routes';
+
+/** Closes the record editor, and the record's detail screen when the editor was opened from it. */
+export function closeRecordScreens(navigation: ScreenProps<'RecordEditor'>['navigation']): void {
+  const previousRoute = navigation.getState().routes.at(-2);
+  navigation.pop(previousRoute?.name === 'RecordDetail' ? 2 : 1);
+}
