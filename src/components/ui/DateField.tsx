@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -45,8 +46,8 @@ export function DateField({ mode, value, onChange, ...fieldProps }: DateFieldPro
 
   const applyDate = (date: Date | null): void => {
     setIsSheetVisible(false);
-    // Confirming the same wall clock keeps the offset that it was recorded with.
-    const isUnchanged = value !== undefined && date?.getTime() === toLocalDate(value).getTime();
+    // Confirming the same minute keeps the recorded offset, and the seconds that Android's dialog zeroes.
+    const isUnchanged = value !== undefined && dayjs(date).isSame(toLocalDate(value), 'minute');
     if (date && !isUnchanged) onChange(toValue(date));
   };
 
