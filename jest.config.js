@@ -9,6 +9,8 @@ const sharedConfig = {
     nodeModulesPattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
     ...otherIgnorePatterns,
   ],
+  // The presets' pattern leaves out .mjs, which d3 uses.
+  transform: { '\\.mjs$': 'babel-jest' },
   roots: ['<rootDir>/src', '<rootDir>/test'],
 };
 
@@ -31,6 +33,7 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
+      transform: { '\\.(mjs|[jt]sx?)$': 'babel-jest' },
       testMatch: ['<rootDir>/test/**/*.test.ts', '!**/*.native.test.ts'],
     },
     createPhoneProject('ios'),

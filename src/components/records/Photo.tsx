@@ -15,6 +15,7 @@ interface PhotoProps {
   style: StyleProp<ViewStyle>;
 }
 
+/** Decorative: the enclosing control carries the accessible name. */
 export function Photo({
   uri,
   libraryIcon,
@@ -27,10 +28,9 @@ export function Photo({
   const isLoadable = uri !== undefined && uri !== failedUri;
   const placeholderIcon = uri === undefined ? getLibraryIcon(libraryIcon).name : 'broken-image';
   return (
-    <View style={[styles.frame, { backgroundColor: container }, style]}>
+    <View aria-hidden style={[styles.frame, { backgroundColor: container }, style]}>
       {isLoadable ? (
         <Image
-          alt=""
           source={{ uri }}
           // The disk cache would keep copies of a locked library's photos.
           cachePolicy="memory"
