@@ -1,8 +1,65 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { ImportView } from '@/components/csv/ImportView';
+import { TextField } from '@/components/ui/TextField';
+import { useServiceContext } from '@/contexts/ServicesContext';
+import { suggestLibraryName } from '@/domain/csv/fileNames';
+import type { ImportPlan } from '@/domain/csv/importPlan';
+import { getUserMessage } from '@/domain/errors';
+import { assertValid, libraryNameSchema } from '@/domain/libraryValidation';
+import { useAction } from '@/hooks/useAction';
+import { useCsvImport } from '@/hooks/useCsvImport';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { openCreatedLibrary } from '@/navigation/openCreatedLibrary';
+import type { ScreenProps } from '@/navigation/routes';
+import { importLibrary } from '@/services/csv/importRecords';
+import { showSnackbar } from '@/stores/snackbarStore';
+import { formatEntryCount } from '@/utils/phrases';
 
-export function ImportLibraryScreen(): ReactElement {
-  return <Screen header={<Header title="ImportLibrary" />}>{null}</Screen>;
+function getNameError(name: string): string | undefined {
+  try {
+    assertValid(libraryNameSchema, name);
+    return undefined;
+  } catch (error) {
+    return getUserMessage(error, 'Choose another name');
+  }
+}
+
+export function ImportLibraryScreen({ navigation }: ScreenProps<'ImportLibrary'>): ReactElement {
+  const context = useServiceContext();
+  const csvImport = useCsvImport(null);
+  const importAction = useAction();
+  const [typedName, setTypedName] = useState<string | null>(null);
+  const { allowLeaving, discardDialog } = useDiscardGuard(csvImport.hasChanges || typedName !== null);
+  const name = typedName ?? suggestLibraryName(csvImport.preview?.file.name ?? '');
+
+  const startImport = (plan: ImportPlan): void =>
+    importAction.run(async (control) => {
+      const schema = await importLibrary(context, name, plan, control);
+      allowLeaving();
+      if (navigation.isFocused()) openCreatedLibrary(navigation, schema);
+      showSnackbar({ text: `${formatEntryCount(plan.rowIndexes.length)} imported` });
+    }, 'The import failed, so nothing was added. Try again.');
+
+  return (
+    <>
+      <ImportView
+        csvImport={csvImport}
+        fields={null}
+        introduction="Choose a CSV file from a spreadsheet or another app. Each column becomes a field of the right type, and you check it all first."
+        nameInput={
+          <TextField
+            label="Library name"
+            value={name}
+            error={getNameError(name)}
+            enterKeyHint="done"
+            onChangeText={setTypedName}
+          />
+        }
+        importAction={importAction}
+        onImport={startImport}
+      />
+      {discardDialog}
+    </>
+  );
 }

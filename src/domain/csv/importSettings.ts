@@ -1,3 +1,4 @@
+import { MAX_FIELD_COUNT } from '@/constants/limits';
 import type { Field, FieldType } from '@/types/field';
 
 import { isImageField } from '../fieldTypes';
@@ -38,10 +39,12 @@ function moveTitleFirst(columns: readonly CsvColumn[]): CsvColumn[] {
 /** Returns the default settings for a new library: inferred types, with empty columns left out. */
 export function* inferColumnSettings(columns: readonly CsvColumn[]): Steps<ColumnSetting[]> {
   const settings: ColumnSetting[] = [];
+  // A file that has only a header can still give a library its fields.
+  const hasValues = columns.some((column) => column.filledCount > 0);
   for (const column of moveTitleFirst(columns)) {
     settings.push({
       column,
-      isIncluded: column.filledCount > 0,
+      isIncluded: column.filledCount > 0 || !hasValues,
       type: yield* inferType(column),
       field: null,
     });
@@ -104,4 +107,10 @@ export function updateColumnSetting(
     const isTypeKept = (changes.type ?? setting.type) === setting.type;
     return { ...setting, convention: isTypeKept ? setting.convention : undefined, ...changes };
   });
+}
+
+/** Leaves out the included columns that exceed a library's field limit. */
+export function keepFirstColumns(settings: readonly ColumnSetting[]): ColumnSetting[] {
+  const keptSettings = settings.filter(({ isIncluded }) => isIncluded).slice(0, MAX_FIELD_COUNT);
+  return settings.map((setting) => ({ ...setting, isIncluded: keptSettings.includes(setting) }));
 }
