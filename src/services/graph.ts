@@ -1,5 +1,6 @@
 import { findField } from '@/domain/fieldValues';
-import { buildSeries, type GraphSeries } from '@/domain/graph/series';
+import { buildSeries, type GraphSeries, parseRowTimes } from '@/domain/graph/series';
+import { createTimeSlicer } from '@/platform/timeSlicer';
 import type { RecordCriteria } from '@/types/viewState';
 
 import { readLibrary } from './access';
@@ -14,14 +15,17 @@ export function getGraphSeries(
   return readLibrary(context, libraryId, async (tables, storedLibrary) => {
     const xField = findField(storedLibrary.fields, storedLibrary.library.graphXFieldId);
     const yField = findField(storedLibrary.fields, storedLibrary.library.graphYFieldId);
-    if (!xField || !yField) return buildSeries({ keys: [], dates: [], values: [] }, false);
-
-    const { keys, columns } = await tables.recordQueries.listColumns(storedLibrary, criteria, [
-      xField,
-      yField,
-    ]);
+    const yieldIfDue = createTimeSlicer(context.platform.clock);
+    const { keys, columns } =
+      xField && yField
+        ? await tables.recordQueries.listColumns(storedLibrary, criteria, [xField, yField])
+        : { keys: [], columns: [] };
     const [dates = [], values = []] = columns;
-    await context.platform.clock.yieldToEventLoop();
-    return buildSeries({ keys, dates, values }, xField.type === 'dateTime');
+    const seriesColumns = { keys, dates, values };
+
+    await yieldIfDue();
+    const rowTimes = parseRowTimes(seriesColumns);
+    await yieldIfDue();
+    return buildSeries(seriesColumns, rowTimes, xField?.type === 'dateTime');
   });
 }

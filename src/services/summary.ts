@@ -1,4 +1,5 @@
 import { type FieldSummary, isSummarizableField, summarizeColumn } from '@/domain/summary';
+import { createTimeSlicer } from '@/platform/timeSlicer';
 import type { RecordCriteria } from '@/types/viewState';
 import { splitIntoBatches } from '@/utils/collections';
 
@@ -20,6 +21,7 @@ export function summarizeRecords(
   criteria: RecordCriteria,
 ): Promise<RecordsSummary> {
   return readLibrary(context, libraryId, async (tables, storedLibrary) => {
+    const yieldIfDue = createTimeSlicer(context.platform.clock);
     const fieldSummaries: FieldSummary[] = [];
     let recordCount: number | undefined;
     for (const fields of splitIntoBatches(
@@ -29,7 +31,7 @@ export function summarizeRecords(
       const { keys, columns } = await tables.recordQueries.listColumns(storedLibrary, criteria, fields);
       recordCount = keys.length;
       for (const [index, field] of fields.entries()) {
-        await context.platform.clock.yieldToEventLoop();
+        await yieldIfDue();
         fieldSummaries.push(summarizeColumn(field, columns[index] ?? []));
       }
     }

@@ -25,6 +25,8 @@ interface GraphCardProps {
   onOpenRecord: (key: RecordKey) => void;
 }
 
+const MAX_DISPLAY_VALUE_LENGTH = 12;
+
 /** Its colour is neutral, since a rise is good in one library and bad in another. */
 function ChangeBadge({ model, range }: Pick<GraphCardProps, 'model' | 'range'>): ReactElement {
   const styles = useStyles();
@@ -73,7 +75,7 @@ export function GraphCard({ model, range, onToggleTrend, onOpenRecord }: GraphCa
       </View>
       <View style={styles.valueRow}>
         <View accessible role="group" aria-label={`Latest: ${latestValue}`} style={styles.latestValue}>
-          <AppText variant="display">{latestValue}</AppText>
+          <AppText variant={latestValue.length > MAX_DISPLAY_VALUE_LENGTH ? 'title' : 'display'}>{latestValue}</AppText>
         </View>
         <ChangeBadge model={model} range={range} />
       </View>
@@ -99,7 +101,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.md,
-    marginTop: -SPACING.xs,
+    rowGap: SPACING.xs,
     marginBottom: SPACING.md,
   },
   latestValue: { flexShrink: 1 },

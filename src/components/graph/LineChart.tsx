@@ -24,7 +24,7 @@ interface LineChartProps {
 
 /** The screen's and the card's padding on both sides. */
 const HORIZONTAL_INSET = SPACING.lg * 4;
-const HEIGHT_RATIO = 0.31;
+const HEIGHT_RATIO = 0.29;
 const MIN_HEIGHT = 200;
 const MAX_FONT_SCALE = 1.4;
 const POINT_ACTIONS = [

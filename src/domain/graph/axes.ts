@@ -1,5 +1,6 @@
 import { scaleLinear, scaleTime, scaleUtc } from 'd3-scale';
 
+import { MAX_SIGNIFICANT_DIGITS } from '@/constants/limits';
 import type { Locale } from '@/types/locale';
 
 import { formatMonthName, getDayOfMonth, getMonthOfDay } from '../calendar';
@@ -8,7 +9,8 @@ import { formatNumber } from '../values/numberText';
 import { getTimeDomain, type GraphSeries } from './series';
 
 const VALUE_TICK_COUNT = 4;
-/** Keeps the span of the axis finite. */
+// Outside these magnitudes, the arithmetic for ticks underflows or overflows.
+const MIN_AXIS_MAGNITUDE = 1e-300;
 const MAX_AXIS_MAGNITUDE = 1e300;
 const MAX_ABBREVIATED_DIGITS = 5;
 const UNITS = [
@@ -43,13 +45,14 @@ function formatValueTicks(values: readonly number[], locale: Locale): AxisTick[]
     label:
       unit && value !== 0
         ? `${formatNumber(abbreviate(value, unit.size), locale)}${unit.suffix}`
-        : formatNumber(Number(value.toPrecision(15)), locale),
+        : formatNumber(Number(value.toPrecision(MAX_SIGNIFICANT_DIGITS)), locale),
   }));
 }
 
 /** Returns an axis with round ticks that contains `minimum` and `maximum`. Equal values lie mid-height. */
 export function buildValueAxis(minimum: number, maximum: number, locale: Locale): ValueAxis {
-  const padding = minimum === maximum ? Math.abs(minimum) / 10 || 1 : 0;
+  const flatLinePadding = Math.abs(minimum) < MIN_AXIS_MAGNITUDE ? 1 : Math.abs(minimum) / 10;
+  const padding = maximum - minimum < MIN_AXIS_MAGNITUDE ? flatLinePadding : 0;
   const bounds = [minimum - padding, maximum + padding].map((bound) =>
     Math.max(-MAX_AXIS_MAGNITUDE, Math.min(MAX_AXIS_MAGNITUDE, bound)),
   );

@@ -29,49 +29,40 @@ interface SeriesColumns {
   values: readonly (FieldValue | null)[];
 }
 
-/**
- * Returns the position of each time in a stable ascending order. A typed array sorts natively,
- * which avoids about 17 comparator calls for each of 100,000 points.
- */
-function computeSortedIndexes(times: readonly number[]): number[] {
-  const sortedTimes = new Float64Array(times).sort();
-  const nextIndexByTime = new Map<number, number>();
-  for (let index = sortedTimes.length - 1; index >= 0; index -= 1) {
-    nextIndexByTime.set(sortedTimes[index] ?? 0, index);
+/** Returns the time of each row, or NaN for a row that lacks its date or its value. */
+export function parseRowTimes({ dates, values }: SeriesColumns): Float64Array {
+  const rowTimes = new Float64Array(dates.length);
+  for (let index = 0; index < rowTimes.length; index += 1) {
+    const date = dates[index];
+    rowTimes[index] = typeof date === 'string' && typeof values[index] === 'number' ? Date.parse(date) : NaN;
   }
-  return times.map((time) => {
-    const sortedIndex = nextIndexByTime.get(time) ?? 0;
-    nextIndexByTime.set(time, sortedIndex + 1);
-    return sortedIndex;
-  });
+  return rowTimes;
 }
 
-/** Keeps the rows that have both values. Rows with equal times stay in their input order. */
-export function buildSeries({ keys, dates, values }: SeriesColumns, hasTimeOfDay: boolean): GraphSeries {
-  const rowIndexes: number[] = [];
-  const rowTimes: number[] = [];
-  dates.forEach((date, rowIndex) => {
-    if (typeof date !== 'string' || typeof values[rowIndex] !== 'number') return;
-    rowIndexes.push(rowIndex);
-    rowTimes.push(Date.parse(date));
-  });
+/** Orders the rows that have a time. Rows with equal times stay in their input order. */
+export function buildSeries(columns: SeriesColumns, rowTimes: Float64Array, hasTimeOfDay: boolean): GraphSeries {
+  // A typed array sorts natively, with NaN last, which avoids about 17 comparator calls for each of 100,000 rows.
+  const sortedTimes = rowTimes.slice().sort();
+  const pointCount = sortedTimes.findLastIndex((time) => !Number.isNaN(time)) + 1;
+  const times = sortedTimes.subarray(0, pointCount);
+  const nextIndexByTime = new Map<number, number>();
+  for (let index = 0; index < pointCount; index += 1) {
+    if (times[index] !== times[index - 1]) nextIndexByTime.set(times[index] ?? 0, index);
+  }
 
-  const pointCount = rowIndexes.length;
-  const series: GraphSeries = {
-    hasTimeOfDay,
-    times: new Float64Array(pointCount),
-    values: new Float64Array(pointCount),
-    recordKeys: new Float64Array(pointCount),
-    dates: new Array<string>(pointCount).fill(''),
-  };
-  computeSortedIndexes(rowTimes).forEach((sortedIndex, index) => {
-    const rowIndex = rowIndexes[index] ?? 0;
-    series.times[sortedIndex] = rowTimes[index] ?? 0;
-    series.values[sortedIndex] = values[rowIndex] as number;
-    series.recordKeys[sortedIndex] = keys[rowIndex] ?? 0;
-    series.dates[sortedIndex] = dates[rowIndex] as string;
-  });
-  return series;
+  const values = new Float64Array(pointCount);
+  const recordKeys = new Float64Array(pointCount);
+  const dates = new Array<string>(pointCount).fill('');
+  for (let rowIndex = 0; rowIndex < rowTimes.length; rowIndex += 1) {
+    const time = rowTimes[rowIndex] ?? NaN;
+    const index = nextIndexByTime.get(time);
+    if (index === undefined) continue;
+    nextIndexByTime.set(time, index + 1);
+    values[index] = columns.values[rowIndex] as number;
+    recordKeys[index] = columns.keys[rowIndex] ?? 0;
+    dates[index] = columns.dates[rowIndex] as string;
+  }
+  return { hasTimeOfDay, times, values, recordKeys, dates };
 }
 
 /** Returns the index of the first point in `range`. A range includes `today` and has no upper bound. */
