@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+
+import { useServiceContext } from '@/contexts/ServicesContext';
+import { mergeBackup, type MergeSummary } from '@/services/backup/merge';
+import type { MergeGrant } from '@/services/backup/mergePasswords';
+import { replaceWithBackup } from '@/services/backup/replace';
+import type { StagedBackup } from '@/services/backup/stageBackup';
+import type { TaskControl } from '@/services/task';
+import { showSnackbar } from '@/stores/snackbarStore';
+import { formatList } from '@/utils/phrases';
+
+import { type Action, useAction } from './useAction';
+import { useConfirmation } from './useConfirmation';
+
+const FAILURE_MESSAGE = 'The backup couldn’t be restored. Nothing has been changed, so try again.';
+
+export type RestoreOutcome = { mode: 'merge'; summary: MergeSummary } | { mode: 'replace' };
+
+export interface RestoreCommit {
+  action: Action;
+  /** Asks for confirmation first. */
+  startMerge: (grants: MergeGrant[], preview: MergeSummary) => void;
+  startReplace: () => void;
+  confirmationDialog: ReactElement | null;
+}
+
+function describeMerge({ skippedLibraries }: MergeSummary): string {
+  const skippedNames = formatList(skippedLibraries.map(({ library }) => library.name));
+  const message = 'Entries you have deleted since this backup was made will come back.';
+  return skippedLibraries.length === 0 ? message : `${message} ${skippedNames} will be skipped.`;
+}
+
+export function useRestoreCommit(
+  backup: StagedBackup,
+  onRestored: (outcome: RestoreOutcome) => void,
+): RestoreCommit {
+  const context = useServiceContext();
+  const action = useAction();
+  const { requestConfirmation, confirmationDialog } = useConfirmation();
+
+  const reportOutcome = (control: TaskControl, outcome: RestoreOutcome): void => {
+    // The user left or cancelled during the commit, too late to stop it, and may not see the result screen.
+    if (control.signal?.aborted) showSnackbar({ text: 'The restore had already finished', tone: 'info' });
+    onRestored(outcome);
+  };
+
+  return {
+    action,
+    confirmationDialog,
+    startMerge: (grants, preview) =>
+      action.run(async (control) => {
+        const request = {
+          title: 'Merge this backup?',
+          message: describeMerge(preview),
+          confirmLabel: 'Merge',
+        };
+        if (!(await requestConfirmation(request))) return;
+        reportOutcome(control, {
+          mode: 'merge',
+          summary: await mergeBackup(context, backup, grants, control),
+        });
+      }, FAILURE_MESSAGE),
+    startReplace: () =>
+      action.run(async (control) => {
+        await replaceWithBackup(context, backup, control);
+        reportOutcome(control, { mode: 'replace' });
+      }, FAILURE_MESSAGE),
+  };
+}
