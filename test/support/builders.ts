@@ -1,4 +1,5 @@
 import { ALL_RECORDS } from '@/domain/filters';
+import type { FilePath } from '@/platform/fileSystem';
 import { generateId, type ServiceContext } from '@/services/context';
 import { createLibrary, getLibrarySchema, type LibraryDefinition } from '@/services/libraries';
 import { lockLibrary } from '@/services/locks/lockSession';
@@ -81,6 +82,18 @@ export async function saveTestRecord(
   return saveRecord(context, library.id, { id, values, newPhotos });
 }
 
+export function toTestLibrary(schema: LibrarySchema): TestLibrary {
+  return {
+    ...schema,
+    id: schema.library.id,
+    getField(label) {
+      const field = schema.fields.find((candidate) => candidate.label === label);
+      if (!field) throw new Error(`Unknown field: label=${label}`);
+      return field;
+    },
+  };
+}
+
 export async function createTestLibrary(
   context: ServiceContext,
   options: TestLibraryOptions = {},
@@ -94,15 +107,7 @@ export async function createTestLibrary(
       buildField('text', { label, ...(typeof field === 'string' ? { type: field } : field) }),
     ),
   });
-  const library: TestLibrary = {
-    ...schema,
-    id: schema.library.id,
-    getField(label) {
-      const field = schema.fields.find((candidate) => candidate.label === label);
-      if (!field) throw new Error(`Unknown field: label=${label}`);
-      return field;
-    },
-  };
+  const library = toTestLibrary(schema);
   for (const values of records) await saveTestRecord(context, library, values);
   if (password !== undefined) {
     await setPassword(context, library.id, password);
@@ -126,25 +131,33 @@ export async function listRecords(
   return getRecordsByKeys(context, libraryId, keys);
 }
 
+function readPhoto({ platform }: ServiceContext, uri = '') {
+  return platform.files.read(uri.replace('file:///', '') as FilePath).then(
+    (bytes) => Buffer.from(bytes).toString(),
+    () => 'missing file',
+  );
+}
+
 /** Like `listRecords`, as values by label, with each photo replaced by the contents of its file. */
 export async function listLabelledValues(
-  context: TestContext,
+  context: ServiceContext,
   libraryId: string,
   query: Partial<RecordQuery> = {},
 ) {
   const { fields } = await getLibrarySchema(context, libraryId);
-  const readPhoto = (uri = '') =>
-    Buffer.from(
-      context.platform.files.contents.get(uri.replace('file:///', '')) ?? 'missing file',
-    ).toString();
-  return (await listRecords(context, libraryId, query)).map(({ values, photoUris }) => {
-    const labelledValues: LabelledValues = {};
-    for (const { id, label, type } of fields) {
-      const value = values[id];
-      if (value === undefined) continue;
-      labelledValues[label] =
-        type === 'image' ? (value as string[]).map((photoId) => readPhoto(photoUris[photoId])) : value;
-    }
-    return labelledValues;
-  });
+  const records = await listRecords(context, libraryId, query);
+  return Promise.all(
+    records.map(async ({ values, photoUris }) => {
+      const labelledValues: LabelledValues = {};
+      for (const { id, label, type } of fields) {
+        const value = values[id];
+        if (value === undefined) continue;
+        labelledValues[label] =
+          type === 'image'
+            ? await Promise.all((value as string[]).map((photoId) => readPhoto(context, photoUris[photoId])))
+            : value;
+      }
+      return labelledValues;
+    }),
+  );
 }
