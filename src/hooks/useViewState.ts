@@ -13,6 +13,8 @@ import { useLibraryQuery } from './useServiceQuery';
 export interface ViewStateControls {
   /** Undefined while it loads. */
   viewState: ViewState | undefined;
+  error: Error | null;
+  reloadViewState: () => void;
   /** Applies `changes` at once, and stores them in the background. */
   updateViewState: (changes: Partial<ViewState>) => void;
 }
@@ -21,7 +23,7 @@ export function useViewState(): ViewStateControls {
   const context = useServiceContext();
   const queryClient = useQueryClient();
   const libraryId = useLibrary().library.id;
-  const { data: viewState } = useLibraryQuery(['viewState'], getViewState);
+  const { data: viewState, error, refetch } = useLibraryQuery(['viewState'], getViewState);
 
   const updateViewState = (changes: Partial<ViewState>): void => {
     const queryKey = getLibraryQueryKey(libraryId, 'viewState');
@@ -31,10 +33,10 @@ export function useViewState(): ViewStateControls {
       (current) => current && { ...current, ...changes },
     );
     if (!newViewState) return;
-    saveViewState(context, libraryId, newViewState).catch((error: unknown) =>
-      showSnackbar({ text: getUserMessage(error, 'This view couldn’t be remembered.'), tone: 'error' }),
+    saveViewState(context, libraryId, newViewState).catch((saveError: unknown) =>
+      showSnackbar({ text: getUserMessage(saveError, 'This view couldn’t be remembered.'), tone: 'error' }),
     );
   };
 
-  return { viewState, updateViewState };
+  return { viewState, error, reloadViewState: () => void refetch(), updateViewState };
 }

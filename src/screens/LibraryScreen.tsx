@@ -1,92 +1,83 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { CalendarView } from '@/components/calendar/CalendarView';
-import { GraphView } from '@/components/graph/GraphView';
+import { BOTTOM_BAR_HEIGHT } from '@/components/library/BottomBar';
+import { LibraryContent } from '@/components/library/LibraryContent';
+import { LibraryMenu } from '@/components/library/LibraryMenu';
+import { LibraryToolbar } from '@/components/library/LibraryToolbar';
+import { SelectionBar } from '@/components/library/SelectionBar';
 import { ViewTabBar } from '@/components/library/ViewTabBar';
-import { RecordList, type RecordRenderer } from '@/components/records/RecordList';
-import { RecordRow } from '@/components/records/RecordRow';
-import { SummarySheet } from '@/components/summary/SummarySheet';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { FloatingButton } from '@/components/ui/FloatingButton';
+import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
-import { MenuSheet } from '@/components/ui/MenuSheet';
+import { ProgressOverlay } from '@/components/ui/ProgressOverlay';
 import { Screen } from '@/components/ui/Screen';
-import { getLibraryIcon } from '@/constants/libraryIcons';
+import { SIZES, SPACING } from '@/constants/tokens';
 import { useLibrary } from '@/contexts/LibraryContext';
-import { DEFAULT_VIEW_STATE } from '@/domain/viewState';
-import { useLibraryQuery } from '@/hooks/useServiceQuery';
-import { useViewState } from '@/hooks/useViewState';
+import { usePlatform } from '@/contexts/ServicesContext';
+import { toDayValue } from '@/domain/values/dates';
+import { useAction } from '@/hooks/useAction';
+import { useLibraryView } from '@/hooks/useLibraryView';
+import { useRecordSelection } from '@/hooks/useRecordSelection';
 import type { ScreenProps } from '@/navigation/routes';
-import { listRecordKeys } from '@/services/recordQueries';
-import { updateLibraryScreenState, useLibraryScreenState } from '@/stores/libraryScreenStore';
+import { getLibraryScreenState, updateLibraryScreenState } from '@/stores/libraryScreenStore';
+import { formatInteger } from '@/utils/phrases';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
   const { library } = useLibrary();
-  const libraryId = library.id;
-  const { activeView, searchText, selectedDay } = useLibraryScreenState(libraryId);
-  const { viewState = DEFAULT_VIEW_STATE } = useViewState();
-  const [sheet, setSheet] = useState<'menu' | 'summary' | null>(null);
-  const view = activeView ?? library.defaultView;
-  const query = {
-    filters: viewState.filters,
-    sortFieldId: viewState.sortFieldId,
-    sortDir: viewState.sortDir,
-    searchText,
+  const { clock } = usePlatform();
+  const libraryView = useLibraryView();
+  const { view, records, totalCount } = libraryView;
+  const selection = useRecordSelection(records?.keys);
+  const bulkAction = useAction();
+
+  const addRecord = (): void => {
+    const { selectedDay } = getLibraryScreenState(library.id);
+    const today = toDayValue(clock.getTimeMs());
+    navigation.navigate('RecordEditor', {
+      libraryId: library.id,
+      day: view === 'calendar' ? (selectedDay ?? today) : undefined,
+    });
   };
-  const { data: keys = [] } = useLibraryQuery(['keys', query], (context) =>
-    listRecordKeys(context, libraryId, query),
-  );
-  const renderRecord: RecordRenderer = (record) => (
-    <RecordRow
-      record={record}
-      hasThumbnail={view === 'calendar'}
-      onPress={() => navigation.navigate('RecordDetail', { libraryId, recordId: record.id })}
-    />
-  );
-  return (
-    <Screen
-      header={
-        <Header title={library.name}>
-          <IconButton icon="more-vert" label="Library menu" onPress={() => setSheet('menu')} />
-        </Header>
-      }
-      bottomBar={
-        <ViewTabBar
-          activeView={view}
-          onChange={(newView) => updateLibraryScreenState(libraryId, { activeView: newView })}
+
+  const areAllSelected = selection.selectedKeys.length === records?.keys.length;
+  const selectionHeader = (
+    <Header
+      leading="close"
+      title={`${formatInteger(selection.selectedKeys.length)} selected`}
+      onLeadingPress={selection.endSelection}
+      primaryAction={
+        <Button
+          isCompact
+          variant="text"
+          label={areAllSelected ? 'Select none' : 'Select all'}
+          onPress={() => selection.selectKeys(areAllSelected ? [] : (records?.keys ?? []))}
         />
       }
+    />
+  );
+  const libraryHeader = (
+    <Header title={library.name}>
+      <LibraryMenu libraryView={libraryView} onStartSelection={() => selection.selectKeys([])} />
+    </Header>
+  );
+
+  return (
+    <Screen
+      header={selection.isActive ? selectionHeader : libraryHeader}
+      bottomBar={
+        selection.isActive ? (
+          <SelectionBar selection={selection} action={bulkAction} />
+        ) : (
+          <ViewTabBar
+            activeView={view}
+            onChange={(activeView) => updateLibraryScreenState(library.id, { activeView })}
+          />
+        )
+      }
+      overlay={<ProgressOverlay title="Changing entries" action={bulkAction} />}
+      snackbarOffset={BOTTOM_BAR_HEIGHT + SIZES.floatingButton + SPACING.md}
     >
-      {view === 'calendar' && <CalendarView query={query} renderRecord={renderRecord} />}
-      {view === 'graph' && <GraphView criteria={query} />}
-      {view === 'list' && keys.length === 0 && (
-        <EmptyState icon={getLibraryIcon(library.icon)} title="No entries yet" />
-      )}
-      {view === 'list' && keys.length > 0 && <RecordList keys={keys} renderRecord={renderRecord} />}
-      <FloatingButton
-        label="Add entry"
-        onPress={() =>
-          navigation.navigate('RecordEditor', {
-            libraryId,
-            day: view === 'calendar' ? (selectedDay ?? undefined) : undefined,
-          })
-        }
-      />
-      <MenuSheet
-        title={library.name}
-        isVisible={sheet === 'menu'}
-        onClose={() => setSheet(null)}
-        items={[
-          { label: 'Summary', icon: 'functions', onSelect: () => setSheet('summary') },
-          {
-            label: 'Library settings',
-            icon: 'settings',
-            onSelect: () => navigation.navigate('LibrarySettings', { libraryId }),
-          },
-        ]}
-      />
-      <SummarySheet criteria={query} isVisible={sheet === 'summary'} onClose={() => setSheet(null)} />
+      {totalCount !== 0 && <LibraryToolbar libraryView={libraryView} />}
+      <LibraryContent libraryView={libraryView} selection={selection} onAddRecord={addRecord} />
     </Screen>
   );
 }

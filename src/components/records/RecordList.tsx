@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { RADII, SIZES, SPACING } from '@/constants/tokens';
 import { createStylesHook } from '@/contexts/ThemeContext';
 import { useRecordAt } from '@/hooks/useRecordAt';
+import { useScrollReset } from '@/hooks/useScrollReset';
 import type { DisplayRecord, RecordKey } from '@/types/record';
 
 export type RecordRenderer = (record: DisplayRecord) => ReactElement;
@@ -16,28 +17,34 @@ interface RecordListProps {
   renderRecord: RecordRenderer;
   /** Scrolls with the rows. */
   header?: ReactElement;
+  /** The list scrolls to the top when this changes. */
+  scrollResetKey?: string;
 }
 
 interface RecordSlotProps {
   keys: readonly RecordKey[];
   index: number;
   renderRecord: RecordRenderer;
+  placeholder?: ReactElement;
 }
 
 /** Renders the record at `keys[index]` once its page has loaded. */
-export function RecordSlot({ keys, index, renderRecord }: RecordSlotProps): ReactElement {
+export function RecordSlot({
+  keys,
+  index,
+  renderRecord,
+  placeholder = <TextPlaceholder />,
+}: RecordSlotProps): ReactElement {
   const { record, isError, refetch } = useRecordAt(keys, index);
   if (record) return renderRecord(record);
   if (isError) return <Row icon="refresh" label="Couldn’t load. Retry" onPress={() => void refetch()} />;
-  return <TextPlaceholder />;
+  return placeholder;
 }
 
 /** One segment of the card that a list's rows form. */
-export function RecordCell({
-  isFirst,
-  isLast,
-  ...slotProps
-}: RecordSlotProps & { isFirst: boolean; isLast: boolean }): ReactElement {
+export function RecordCell(slotProps: RecordSlotProps): ReactElement {
+  const isFirst = slotProps.index === 0;
+  const isLast = slotProps.index === slotProps.keys.length - 1;
   const styles = useStyles();
   return (
     <View style={[styles.cell, isFirst ? styles.firstCell : styles.dividedCell, isLast && styles.lastCell]}>
@@ -55,22 +62,16 @@ export const RECORD_LIST_PROPS = {
 } as const;
 
 /** A recycling list that loads records as they scroll in. */
-export function RecordList({ keys, renderRecord, header }: RecordListProps): ReactElement {
+export function RecordList({ keys, renderRecord, header, scrollResetKey }: RecordListProps): ReactElement {
+  const listRef = useScrollReset<RecordKey>(scrollResetKey);
   return (
     <FlashList
       {...RECORD_LIST_PROPS}
+      ref={listRef}
       data={keys}
       keyExtractor={String}
       ListHeaderComponent={header}
-      renderItem={({ index }) => (
-        <RecordCell
-          keys={keys}
-          index={index}
-          renderRecord={renderRecord}
-          isFirst={index === 0}
-          isLast={index === keys.length - 1}
-        />
-      )}
+      renderItem={({ index }) => <RecordCell keys={keys} index={index} renderRecord={renderRecord} />}
     />
   );
 }

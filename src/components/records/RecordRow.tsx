@@ -17,6 +17,7 @@ import {
   formatSummaryText,
   getCoverPhotoId,
   getRecordTitle,
+  listDetailFields,
   listFilledFields,
   SUMMARY_FIELD_COUNT,
 } from '@/domain/recordSummary';
@@ -76,9 +77,7 @@ export function RecordRow(props: RecordRowProps): ReactElement {
   const titleField = findTitleField(fields, record.values)?.field;
   const checkboxField = onToggle && rowFields.find((field) => field.type === 'checkbox');
   const isChecked = checkboxField !== undefined && record.values[checkboxField.id] === true;
-  const details = listFilledFields(rowFields, record.values).filter(
-    ({ field }) => field !== titleField && field !== checkboxField && !isImageField(field),
-  );
+  const details = listDetailFields(fields, record.values).filter(({ field }) => field !== checkboxField);
   const [sortValue] = listFilledFields(
     sortField && !rowFields.includes(sortField) ? [sortField] : [],
     record.values,

@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+
+import { CalendarView } from '@/components/calendar/CalendarView';
+import { GraphView } from '@/components/graph/GraphView';
+import { RecordList, type RecordRenderer } from '@/components/records/RecordList';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { FloatingButton } from '@/components/ui/FloatingButton';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { getLibraryIcon } from '@/constants/libraryIcons';
+import { useLibrary } from '@/contexts/LibraryContext';
+import { findField } from '@/domain/fieldValues';
+import { addFilter } from '@/domain/filters';
+import type { LibraryView } from '@/hooks/useLibraryView';
+import type { RecordSelection } from '@/hooks/useRecordSelection';
+import { useViewState } from '@/hooks/useViewState';
+import { updateLibraryScreenState } from '@/stores/libraryScreenStore';
+import type { Field } from '@/types/field';
+
+import { GroupedRecordList } from './GroupedRecordList';
+import { LibraryRow } from './LibraryRow';
+import { RecordGrid } from './RecordGrid';
+
+interface LibraryContentProps {
+  libraryView: LibraryView;
+  selection: RecordSelection;
+  onAddRecord: () => void;
+}
+
+const LOADING_SHAPES = { list: 'rows', imageList: 'cards', calendar: 'panel', graph: 'panel' } as const;
+
+function ActiveView({ libraryView: { view, query, records }, selection }: LibraryContentProps): ReactElement {
+  const { fields } = useLibrary();
+  const { updateViewState } = useViewState();
+  const scrollResetKey = JSON.stringify(query);
+
+  const filterByOption = (field: Field, option: string): void =>
+    updateViewState({
+      filters: addFilter(query.filters, { fieldId: field.id, op: 'isAnyOf', value: [option] }, field),
+    });
+  const rowProps = { sortField: findField(fields, query.sortFieldId), onFilter: filterByOption };
+  const renderRecord: RecordRenderer = (record) => (
+    <LibraryRow record={record} selection={selection} {...rowProps} />
+  );
+
+  if (view === 'graph')
+    return <GraphView criteria={{ filters: query.filters, searchText: query.searchText }} />;
+  if (view === 'calendar') {
+    return (
+      <CalendarView
+        query={query}
+        renderRecord={(record) => <LibraryRow record={record} hasThumbnail {...rowProps} />}
+      />
+    );
+  }
+  if (!records) return <LoadingState shape={LOADING_SHAPES[view]} />;
+  if (view === 'imageList')
+    return <RecordGrid keys={records.keys} selection={selection} scrollResetKey={scrollResetKey} />;
+  if (records.groups)
+    return (
+      <GroupedRecordList
+        groups={records.groups}
+        renderRecord={renderRecord}
+        scrollResetKey={scrollResetKey}
+      />
+    );
+  return <RecordList keys={records.keys} renderRecord={renderRecord} scrollResetKey={scrollResetKey} />;
+}
+
+/** The active view with the add button, or the loading, error or empty state that replaces it. */
+export function LibraryContent(props: LibraryContentProps): ReactElement {
+  const { libraryView, selection, onAddRecord } = props;
+  const { view, totalCount, matchCount, error, reload } = libraryView;
+  const { library } = useLibrary();
+  const { updateViewState } = useViewState();
+  const icon = getLibraryIcon(library.icon);
+
+  const clearCriteria = (): void => {
+    updateViewState({ filters: [] });
+    updateLibraryScreenState(library.id, { searchText: '' });
+  };
+
+  if (error) return <ErrorState title="These entries couldn’t be loaded" error={error} onRetry={reload} />;
+  if (totalCount === undefined) return <LoadingState shape={LOADING_SHAPES[view]} />;
+  if (totalCount === 0 && (view === 'list' || view === 'imageList')) {
+    return (
+      <EmptyState icon={icon} title="No entries yet" message="Add the first one, and it will show up here.">
+        <Button label="Add entry" icon="add" onPress={onAddRecord} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      {totalCount > 0 && matchCount === 0 ? (
+        <EmptyState
+          icon={{ name: 'search-off', hue: icon.hue }}
+          title="No matches"
+          message="No entry fits the current search and filters."
+        >
+          <Button label="Clear filters" variant="secondary" icon="filter-alt-off" onPress={clearCriteria} />
+        </EmptyState>
+      ) : (
+        <ActiveView {...props} />
+      )}
+      {!selection.isActive && <FloatingButton label="Add entry" onPress={onAddRecord} />}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { useEffect } from 'react';
+
+import { useLibrary } from '@/contexts/LibraryContext';
+import { ALL_RECORDS, hasCriteria } from '@/domain/filters';
+import { DEFAULT_VIEW_STATE, getOpeningView, isViewAvailable } from '@/domain/viewState';
+import { queryRecords, type RecordQueryResult } from '@/services/recordGroups';
+import { countRecords } from '@/services/recordQueries';
+import { updateLibraryScreenState, useLibraryScreenState } from '@/stores/libraryScreenStore';
+import type { ViewType } from '@/types/library';
+import type { RecordQuery } from '@/types/viewState';
+
+import { useDebouncedValue } from './useDebouncedValue';
+import { useLibraryQuery } from './useServiceQuery';
+import { useViewState } from './useViewState';
+
+const SEARCH_DEBOUNCE_MS = 80;
+
+export interface LibraryView {
+  view: ViewType;
+  query: RecordQuery;
+  /** Counts and records are undefined while they load. */
+  totalCount: number | undefined;
+  matchCount: number | undefined;
+  /** Loaded for the list and the image list only. */
+  records: RecordQueryResult | undefined;
+  error: Error | null;
+  reload: () => void;
+}
+
+/** Resolves the open library's active view, and loads what that view needs. */
+export function useLibraryView(): LibraryView {
+  const { library, fields } = useLibrary();
+  const screenState = useLibraryScreenState(library.id);
+  const searchText = useDebouncedValue(screenState.searchText, SEARCH_DEBOUNCE_MS);
+  const { viewState, error: viewStateError, reloadViewState } = useViewState();
+  const total = useLibraryQuery(['count', ALL_RECORDS], (context, libraryId) =>
+    countRecords(context, libraryId, ALL_RECORDS),
+  );
+
+  const openingView = total.data === undefined ? null : getOpeningView(library, total.data);
+  useEffect(() => {
+    // Fixing the view keeps it from changing when a later save makes the default view useful.
+    if (screenState.activeView === null && openingView)
+      updateLibraryScreenState(library.id, { activeView: openingView });
+  }, [library.id, openingView, screenState.activeView]);
+  const chosenView = screenState.activeView ?? openingView ?? library.defaultView;
+  const view = isViewAvailable(chosenView, fields) ? chosenView : 'list';
+
+  const { filters, sortFieldId, sortDir, groupFieldId } = viewState ?? DEFAULT_VIEW_STATE;
+  const criteria = { filters, searchText };
+  const query = { ...criteria, sortFieldId, sortDir };
+  const hasRows = view === 'list' || view === 'imageList';
+  const activeGroupFieldId = view === 'list' ? groupFieldId : null;
+  const records = useLibraryQuery(
+    ['records', query, activeGroupFieldId],
+    (context, libraryId) => queryRecords(context, libraryId, query, activeGroupFieldId),
+    { isEnabled: viewState !== undefined && hasRows, keepsPreviousData: true },
+  );
+  const matches = useLibraryQuery(
+    ['count', criteria],
+    (context, libraryId) => countRecords(context, libraryId, criteria),
+    {
+      isEnabled: !hasRows && hasCriteria(criteria),
+      keepsPreviousData: true,
+    },
+  );
+
+  const activeQuery = hasRows ? records : matches;
+  const filteredCount = hasRows ? records.data?.keys.length : matches.data;
+  return {
+    view,
+    query,
+    totalCount: viewState && total.data,
+    matchCount: hasRows || hasCriteria(criteria) ? filteredCount : total.data,
+    records: records.data,
+    error: viewStateError ?? total.error ?? activeQuery.error,
+    reload: () => {
+      reloadViewState();
+      void total.refetch();
+      void activeQuery.refetch();
+    },
+  };
+}
