@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { AppText } from '@/components/ui/AppText';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { Touchable } from '@/components/ui/Touchable';
+import { SIZES, SPACING } from '@/constants/tokens';
 import { useLocale } from '@/contexts/ServicesContext';
 import { formatPlainNumber, parseNumber } from '@/domain/values/numberText';
 import type { Locale } from '@/types/locale';
@@ -35,14 +37,27 @@ export function NumberField(props: NumberFieldProps): ReactElement {
       autoCorrect={false}
       hint={getInterpretationHint(value, locale)}
       trailing={
-        <IconButton
-          variant="muted"
-          icon="exposure"
-          label={`Switch sign of ${label}`}
+        <Touchable
+          aria-label={`Switch sign of ${label}`}
           onPress={() => onChangeText(toggleSign(value))}
-        />
+          style={styles.sign}
+        >
+          <AppText variant="label" color="onSurfaceVariant">
+            +/−
+          </AppText>
+        </Touchable>
       }
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  sign: {
+    minWidth: SIZES.touchTarget,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+  },
+});

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SelectionRows';
 import { SPACING } from '@/constants/tokens';
 import { usePlatform } from '@/contexts/ServicesContext';
@@ -23,9 +24,8 @@ import { toggleItem } from '@/utils/collections';
 import { SecretText } from '../SecretText';
 
 interface PasswordGeneratorSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
   onAccept: (password: string) => void;
+  onClosed: () => void;
 }
 
 const SETS: { name: CharacterSetName; label: string }[] = [
@@ -35,6 +35,7 @@ const SETS: { name: CharacterSetName; label: string }[] = [
   { name: 'symbols', label: 'Symbols' },
 ];
 
+const COMMON_LENGTHS = [6, 12, 20, 32].map((length) => ({ value: length, label: String(length) }));
 const DEFAULT_OPTIONS: GeneratorOptions = { length: 20, setNames: SETS.map(({ name }) => name) };
 
 function LengthStepper({
@@ -67,10 +68,12 @@ function LengthStepper({
   );
 }
 
-function PasswordGenerator({ onAccept }: Pick<PasswordGeneratorSheetProps, 'onAccept'>): ReactElement {
+/** Mount it to open it, and unmount it in `onClosed`. */
+export function PasswordGeneratorSheet({ onAccept, onClosed }: PasswordGeneratorSheetProps): ReactElement {
   const { crypto } = usePlatform();
   const createPassword = (options: GeneratorOptions): string =>
     generatePassword(options, (byteCount) => crypto.getRandomBytes(byteCount));
+  const [isVisible, setIsVisible] = useState(true);
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const [password, setPassword] = useState(() => createPassword(DEFAULT_OPTIONS));
 
@@ -80,8 +83,19 @@ function PasswordGenerator({ onAccept }: Pick<PasswordGeneratorSheetProps, 'onAc
     setPassword(createPassword(newOptions));
   };
 
+  const acceptPassword = (): void => {
+    onAccept(password);
+    setIsVisible(false);
+  };
+
   return (
-    <>
+    <BottomSheet
+      title="Generate a password"
+      isVisible={isVisible}
+      onClose={() => setIsVisible(false)}
+      onClosed={onClosed}
+      footer={<Button label="Use this password" onPress={acceptPassword} />}
+    >
       <Card style={styles.result}>
         <View style={styles.password}>
           <SecretText text={password} />
@@ -93,6 +107,12 @@ function PasswordGenerator({ onAccept }: Pick<PasswordGeneratorSheetProps, 'onAc
           onPress={() => regeneratePassword()}
         />
       </Card>
+      <SegmentedControl
+        label="Common lengths"
+        options={COMMON_LENGTHS}
+        value={options.length}
+        onChange={(length) => regeneratePassword({ length })}
+      />
       <RowGroup>
         <Row
           label="Length"
@@ -113,24 +133,6 @@ function PasswordGenerator({ onAccept }: Pick<PasswordGeneratorSheetProps, 'onAc
           );
         })}
       </RowGroup>
-      <Button label="Use this password" onPress={() => onAccept(password)} />
-    </>
-  );
-}
-
-export function PasswordGeneratorSheet({
-  isVisible,
-  onClose,
-  onAccept,
-}: PasswordGeneratorSheetProps): ReactElement {
-  return (
-    <BottomSheet title="Generate a password" isVisible={isVisible} onClose={onClose}>
-      <PasswordGenerator
-        onAccept={(password) => {
-          onAccept(password);
-          onClose();
-        }}
-      />
     </BottomSheet>
   );
 }

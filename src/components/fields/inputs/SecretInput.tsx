@@ -42,11 +42,9 @@ export function SecretInput(props: FieldInputProps): ReactElement {
           </>
         }
       />
-      <PasswordGeneratorSheet
-        isVisible={isGeneratorVisible}
-        onClose={() => setIsGeneratorVisible(false)}
-        onAccept={onChange}
-      />
+      {isGeneratorVisible && (
+        <PasswordGeneratorSheet onAccept={onChange} onClosed={() => setIsGeneratorVisible(false)} />
+      )}
     </>
   );
 }

@@ -78,7 +78,12 @@ export function MultiChoiceInput(props: FieldInputProps): ReactElement {
           />
         )}
         {onAddOption && (
-          <Chip label="New" icon="add" aria-label={`Add option to ${field.label}`} onPress={onAddOption} />
+          <IconButton
+            variant="muted"
+            icon="add"
+            label={`Add option to ${field.label}`}
+            onPress={onAddOption}
+          />
         )}
       </ChipGroup>
     </FormField>
