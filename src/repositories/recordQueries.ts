@@ -10,6 +10,7 @@ import type { RecordCriteria, RecordQuery } from '@/types/viewState';
 
 import { getDayExpression, getSortExpression, getValuePath } from './fieldExpressions';
 import type { IndexProvider } from './fieldIndexes';
+import { aggregateJsonLines, parseJsonLines } from './jsonLines';
 import { buildRecordSource, isMatchingAllRecords } from './recordConditions';
 import { queryJsonArray, queryJsonRows, type SqlFragment, type StoredLibrary } from './sql';
 
@@ -108,19 +109,17 @@ export function createRecordQueries(
     }
 
     // SQLite has no locale collation. Its ASCII order leaves few corrections for the collator.
-    const [{ textRows, emptyKeys } = { textRows: [], emptyKeys: [] }] = await queryJsonRows<{
-      textRows: TextSortRow[];
-      emptyKeys: RecordKey[];
-    }>(
-      connection,
-      `SELECT json_object(
-         'textRows', json_group_array(json_array(key, sort_key, created_at)) FILTER (WHERE sort_key IS NOT NULL),
-         'emptyKeys', json_group_array(key) FILTER (WHERE sort_key IS NULL)
-       ) AS json FROM ${orderedRows}`,
+    const [row] = await connection.query<{ textRows: string | null; emptyKeys: string | null }>(
+      `SELECT
+         ${aggregateJsonLines('iif(sort_key IS NULL, NULL, json_array(key, sort_key, created_at))')} AS textRows,
+         ${aggregateJsonLines('iif(sort_key IS NULL, key, NULL)')} AS emptyKeys
+       FROM ${orderedRows}`,
       parameters,
     );
-    const textKeys = await sortKeysByText(textRows, query.sortDir, languageTag, createTimeSlicer(clock));
-    return textKeys.concat(emptyKeys);
+    const yieldIfDue = createTimeSlicer(clock);
+    const textRows = await parseJsonLines<TextSortRow>(row?.textRows, yieldIfDue);
+    const textKeys = await sortKeysByText(textRows, query.sortDir, languageTag, yieldIfDue);
+    return textKeys.concat(await parseJsonLines<RecordKey>(row?.emptyKeys, yieldIfDue));
   }
 
   return {
@@ -154,14 +153,19 @@ export function createRecordQueries(
       const selections = fields.map(
         (field, index) => `, field_values -> ${getValuePath(field)} AS value${index}`,
       );
-      const aggregates = fields.map((_field, index) => `json_group_array(json(value${index}))`);
-      const [result] = await queryJsonRows<RecordColumns>(
-        connection,
-        `SELECT json_object('keys', json_group_array(key), 'columns', json_array(${aggregates.join(', ')})) AS json
+      const aggregates = fields.map(
+        (_field, index) => `, ${aggregateJsonLines(`ifnull(value${index}, 'null')`)} AS column${index}`,
+      );
+      const [row] = await connection.query<Record<string, string | null>>(
+        `SELECT ${aggregateJsonLines('key')} AS keys ${aggregates.join('')}
          FROM (SELECT key ${selections.join('')} ${source.sql} ORDER BY created_at, key)`,
         source.parameters,
       );
-      return result ?? { keys: [], columns: [] };
+      const yieldIfDue = createTimeSlicer(clock);
+      const columns: RecordColumns['columns'] = [];
+      for (const index of fields.keys())
+        columns.push(await parseJsonLines(row?.[`column${index}`], yieldIfDue));
+      return { keys: await parseJsonLines(row?.keys, yieldIfDue), columns };
     },
 
     async countByDay(storedLibrary, criteria, dateField, dayRange) {

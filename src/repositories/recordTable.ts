@@ -26,8 +26,8 @@ export interface RecordTable {
     keys: readonly RecordKey[],
     deletedAt: string | null,
   ): Promise<void>;
-  /** Returns the keys of soft-deleted records, most recently deleted first. */
-  listDeletedKeys(storedLibrary: StoredLibrary): Promise<RecordKey[]>;
+  /** Returns the keys of the records that were soft-deleted at or after `deletedSince`, most recent first. */
+  listDeletedKeys(storedLibrary: StoredLibrary, deletedSince?: string): Promise<RecordKey[]>;
   /** Permanently deletes those of `keys` that are soft-deleted. */
   purge(storedLibrary: StoredLibrary, keys: readonly RecordKey[]): Promise<void>;
   /** Permanently deletes the records of all libraries that were soft-deleted before `timestamp`. */
@@ -107,12 +107,12 @@ export function createRecordTable(connection: SqlConnection): RecordTable {
         JSON.stringify(keys),
       ]),
 
-    listDeletedKeys: ({ key }) =>
+    listDeletedKeys: ({ key }, deletedSince = '') =>
       queryJsonArray(
         connection,
         `SELECT json_group_array(key ORDER BY deleted_at DESC, key DESC) AS json
-         FROM records WHERE library_key = ? AND deleted_at IS NOT NULL`,
-        [key],
+         FROM records WHERE library_key = ? AND deleted_at >= ?`,
+        [key, deletedSince],
       ),
 
     purge: ({ key }, keys) =>
