@@ -28,9 +28,12 @@ async function applyVariant(page: Page, variantName: VariantName) {
 }
 
 async function listSeriousViolations(page: Page) {
+  // The browser build of expo-checkbox adds an invisible input element, which phones do not have.
+  await page.addStyleTag({ content: 'input[type="checkbox"] { display: none }' });
   const { violations } = await new AxeBuilder({ page })
-    // The browser build of expo-checkbox adds an input element, which phones do not have.
-    .exclude('[aria-hidden="true"]:has(> div > input[type="checkbox"])')
+    // SelectField's picker is transparent, and lies over a themed button that displays its value.
+    .exclude('select')
+    .options({ resultTypes: ['violations'] })
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
