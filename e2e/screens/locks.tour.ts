@@ -23,10 +23,7 @@ test('Unlock, a wrong password and the lockout', async ({ page, inspectScreen })
 test('setting a password', async ({ page, inspectScreen }) => {
   await openPreview(page, 'demo');
   await openLibrary(page, 'Restaurants');
-  await inspectScreen('list');
-  await pressControls(page, 'Library menu');
-  await inspectScreen('library-menu');
-  await pressControls(page, 'Library settings', /^Set password/);
+  await pressControls(page, 'Library menu', 'Library settings', /^Set password/);
   await typeText(page, 'New password', 'plum ladder');
   await pressControls(page, 'Set password');
   await inspectScreen('password-set');
