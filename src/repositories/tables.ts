@@ -10,6 +10,7 @@ import { createLibraryValueTable, type LibraryValueTable } from './libraryValueT
 import { createPendingChunkTable, type PendingChunkTable } from './pendingChunkTable';
 import { createRecordQueries, type RecordQueries } from './recordQueries';
 import { createRecordTable, type RecordTable } from './recordTable';
+import { createSearchQueries, type SearchQueries } from './searchQueries';
 import { createSettingsTable, type SettingsTable } from './settingsTable';
 import { createStagingTable, type StagingTable } from './stagingTable';
 
@@ -17,6 +18,7 @@ export interface Tables {
   libraries: LibraryTable;
   records: RecordTable;
   recordQueries: RecordQueries;
+  searchQueries: SearchQueries;
   attachments: AttachmentTable;
   drafts: DraftTable;
   viewStates: LibraryValueTable<ViewState>;
@@ -32,6 +34,7 @@ export function createTables(connection: SqlConnection, clock: Clock, provideInd
     libraries: createLibraryTable(connection),
     records: createRecordTable(connection),
     recordQueries: createRecordQueries(connection, clock, provideIndex),
+    searchQueries: createSearchQueries(connection),
     attachments: createAttachmentTable(connection),
     drafts: createDraftTable(connection),
     viewStates: createLibraryValueTable(connection, 'view_states'),

@@ -4,6 +4,12 @@ jest.mock('react-native-worklets', () => jest.requireActual<object>('react-nativ
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual<object>('react-native-reanimated/mock'),
   useReducedMotion: () => true,
+  // The packaged mock lacks these, and react-native-sortables uses them.
+  LayoutAnimationConfig: ({ children }: { children: unknown }) => children,
+  isSharedValue: (value: unknown) => typeof value === 'object' && value !== null && 'value' in value,
+  useFrameCallback: () => ({ setActive: () => undefined }),
+  isWorkletFunction: () => false,
+  makeMutable: (value: unknown) => ({ value, modify: () => undefined }),
 }));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),
