@@ -85,7 +85,7 @@ export function LibraryContent(props: LibraryContentProps): ReactElement {
   if (totalCount === undefined) return <LoadingState shape={LOADING_SHAPES[view]} />;
   if (totalCount === 0 && (view === 'list' || view === 'imageList')) {
     return (
-      <EmptyState icon={icon} title="No entries yet" message="Add the first one, and it will show up here.">
+      <EmptyState icon={icon} title="No entries yet" message="What you add will show up here.">
         <Button label="Add entry" icon="add" onPress={onAddRecord} />
       </EmptyState>
     );
@@ -96,7 +96,7 @@ export function LibraryContent(props: LibraryContentProps): ReactElement {
         <EmptyState
           icon={{ name: 'search-off', hue: icon.hue }}
           title="No matches"
-          message="No entry fits the current search and filters."
+          message="Try fewer words or filters."
         >
           <Button label="Clear filters" variant="secondary" icon="filter-alt-off" onPress={clearCriteria} />
         </EmptyState>

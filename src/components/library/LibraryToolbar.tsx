@@ -108,6 +108,7 @@ export function LibraryToolbar({
               variant="secondary"
               color="onSurfaceVariant"
               maxFontSizeMultiplier={1.4}
+              style={styles.count}
             >
               {`${formatInteger(matchCount)} of ${formatInteger(totalCount)}`}
             </AppText>
@@ -142,5 +143,6 @@ const styles = StyleSheet.create({
     paddingEnd: SPACING.lg,
   },
   chips: { gap: SPACING.sm, paddingStart: SPACING.lg },
+  count: { flexShrink: 0 },
   filterChip: { maxWidth: 260 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -39,6 +39,15 @@ interface RecordRowProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' 
 }
 
 const MAX_TAG_COUNT = 3;
+
+/** True for a value that displays as one line of plain text, which needs a separator from its neighbour. */
+function isInlineText(detail: FilledField | undefined): boolean {
+  return (
+    detail !== undefined &&
+    !isChoiceField(detail.field) &&
+    !['rating', 'longText'].includes(detail.field.type)
+  );
+}
 
 function RowValue({ field, value, onFilter }: FilledField & Pick<RecordRowProps, 'onFilter'>): ReactElement {
   const locale = useLocale();
@@ -137,8 +146,15 @@ export function RecordRow(props: RecordRowProps): ReactElement {
         </View>
         {details.length > 0 && (
           <View style={styles.details}>
-            {details.map((detail) => (
-              <RowValue key={detail.field.id} {...detail} onFilter={onFilter} />
+            {details.map((detail, index) => (
+              <Fragment key={detail.field.id}>
+                {isInlineText(detail) && isInlineText(details[index - 1]) && (
+                  <AppText aria-hidden variant="secondary" color="onSurfaceVariant" style={styles.passive}>
+                    ·
+                  </AppText>
+                )}
+                <RowValue {...detail} onFilter={onFilter} />
+              </Fragment>
             ))}
           </View>
         )}
@@ -168,7 +184,7 @@ const styles = StyleSheet.create({
   thumbnail: { width: 52, height: 52, borderRadius: RADII.input, pointerEvents: 'none' },
   content: { flex: 1, gap: SPACING.xs, pointerEvents: 'box-none' },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   sortValue: { maxWidth: '45%' },
   details: {
     flexDirection: 'row',

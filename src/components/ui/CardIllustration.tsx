@@ -34,7 +34,7 @@ export function CardIllustration({ centerTile, leftTile, rightTile }: CardIllust
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isDark }) => ({
   illustration: { width: 230, height: 136, alignItems: 'center' },
   card: {
     position: 'absolute',
@@ -44,7 +44,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     padding: SPACING.md,
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
-    boxShadow: '0 4px 14px rgba(20, 12, 6, 0.12)',
+    // A shadow does not separate the cards on a dark background.
+    boxShadow: isDark ? `0 0 0 1.5px ${colors.divider}` : '0 4px 14px rgba(20, 12, 6, 0.12)',
   },
   leftCard: { transform: [{ translateX: -60 }, { translateY: 18 }, { rotate: '-12deg' }] },
   rightCard: {

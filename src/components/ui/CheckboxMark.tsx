@@ -12,18 +12,19 @@ interface CheckboxMarkProps {
 /** Draws a checkbox. The enclosing control, which is large enough to tap, carries the role and the state. */
 export function CheckboxMark({ isChecked, size = 20 }: CheckboxMarkProps): ReactElement {
   const { colors } = useTheme();
+  const boxStyle = { width: size, height: size, borderRadius: 3 };
   return (
     <View aria-hidden style={styles.container}>
-      <Checkbox
-        value={isChecked}
-        color={isChecked ? colors.checkbox : colors.outline}
-        style={[styles.checkbox, { width: size, height: size }]}
-      />
+      {isChecked ? (
+        <Checkbox value color={colors.checkbox} style={boxStyle} />
+      ) : (
+        <View style={[boxStyle, styles.emptyBox, { borderColor: colors.outline }]} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { pointerEvents: 'none' },
-  checkbox: { borderRadius: 4 },
+  emptyBox: { borderWidth: 2 },
 });

@@ -28,13 +28,22 @@ export function CheckboxRow(props: SelectionRowProps): ReactElement {
 }
 
 export function RadioRow(props: SelectionRowProps): ReactElement {
+  // Beside a row's own icon, a second round mark would be hard to tell apart from it.
+  if (props.icon) {
+    return (
+      <SelectionRow
+        role="radio"
+        trailing={props.isChecked && <Icon name="check" color="primary" />}
+        {...props}
+      />
+    );
+  }
   const mark = props.isChecked ? (
     <Icon name="radio-button-checked" color="primary" />
   ) : (
     <Icon name="radio-button-unchecked" color="outline" />
   );
-  const markPosition = props.icon ? { trailing: mark } : { leading: mark };
-  return <SelectionRow role="radio" {...markPosition} {...props} />;
+  return <SelectionRow role="radio" leading={mark} {...props} />;
 }
 
 export function SwitchRow(props: SelectionRowProps): ReactElement {
