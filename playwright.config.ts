@@ -26,6 +26,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screens', testDir: 'e2e/screens', testMatch: '*.tour.ts' },
+    { name: 'timings', testDir: 'e2e/timings', testMatch: '*.timing.ts', timeout: 900_000 },
   ],
   webServer: previewUrl
     ? undefined

@@ -10,6 +10,7 @@ const VARIANTS = {
   '320-dark': { width: 320, height: 568, colorScheme: 'dark' },
   'tablet-light': { width: 834, height: 1112, colorScheme: 'light' },
   'tablet-dark': { width: 834, height: 1112, colorScheme: 'dark' },
+  '390-large-text': { width: 390, height: 844, colorScheme: 'light' },
 } as const;
 
 type VariantName = keyof typeof VARIANTS;
@@ -21,10 +22,23 @@ function listRequestedVariants() {
   return (request === 'all' ? Object.keys(VARIANTS) : request.split(',')) as VariantName[];
 }
 
+/** Approximates the phone's text size setting, which a browser does not apply to sizes in pixels. */
+function setTextScale(page: Page, textScale: number) {
+  return page.evaluate((scale) => {
+    for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')) {
+      if (getComputedStyle(element).fontFamily.includes('material')) continue;
+      // The app caps the text size of the bottom bar.
+      const isCapped = element.closest('[role="tablist"], [role="toolbar"]') !== null;
+      element.style.zoom = String(isCapped ? Math.min(scale, 1.2) : scale);
+    }
+  }, textScale);
+}
+
 async function applyVariant(page: Page, variantName: VariantName) {
   const { width, height, colorScheme } = VARIANTS[variantName];
   await page.setViewportSize({ width, height });
   await page.emulateMedia({ colorScheme });
+  await setTextScale(page, variantName === '390-large-text' ? 2 : 1);
 }
 
 async function listSeriousViolations(page: Page) {
