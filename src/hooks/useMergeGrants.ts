@@ -5,7 +5,7 @@ import { UNLOCK_DURATION_MS } from '@/domain/lockState';
 import type { InspectedBackup } from '@/services/backup/inspectBackup';
 import { type MergeSummary, previewMerge } from '@/services/backup/merge';
 import { grantMerge, type MergeGrant, type PasswordRequest } from '@/services/backup/mergePasswords';
-import { getPhaseControl } from '@/services/backup/progress';
+import { getPhaseControl } from '@/services/task';
 
 import { type Action, useAction } from './useAction';
 

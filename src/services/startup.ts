@@ -1,5 +1,4 @@
-import { DELETED_RECORD_RETENTION_DAYS } from '@/constants/limits';
-import { MS_PER_DAY } from '@/domain/values/dates';
+import { getRetentionStart } from '@/domain/retention';
 import type { AppPlatform } from '@/platform';
 import { UnsupportedSchemaError } from '@/repositories/migrations';
 import { openLibraryRepository } from '@/repositories/sqliteLibraryRepository';
@@ -50,11 +49,8 @@ async function getDatabaseKey(platform: AppPlatform, generation: number): Promis
 async function deleteExpiredData(context: ServiceContext): Promise<void> {
   const { clock, files } = context.platform;
   await files.delete(TEMPORARY_DIRECTORY);
-  const expiryTimestamp = new Date(
-    clock.getTimeMs() - DELETED_RECORD_RETENTION_DAYS * MS_PER_DAY,
-  ).toISOString();
   const referencedFiles = await runWrite(context, async (tables) => {
-    await tables.records.purgeDeletedBefore(expiryTimestamp);
+    await tables.records.purgeDeletedBefore(getRetentionStart(clock.getTimeMs()));
     await tables.staging.deleteAll();
     return new Set([
       ...(await tables.attachments.listReferencedFiles()),
@@ -74,6 +70,7 @@ async function openGeneration(platform: AppPlatform, generation: number): Promis
 
   const repository = await openLibraryRepository(
     await platform.database.open(getDatabaseName(generation), keyHex),
+    platform.clock,
   );
   const context: ServiceContext = {
     platform,

@@ -6,12 +6,11 @@ import type { Attachment } from '@/types/record';
 
 import { getTimestamp, type ServiceContext } from '../context';
 import { hasPassword } from '../locks/lockSession';
-import type { TaskControl } from '../task';
+import { createProgressCounter, type TaskControl } from '../task';
 import { createTemporaryPath } from '../temporaryFiles';
 import { exportEncryptedLibrary } from './encryptedExport';
 import { createJsonWriter, type JsonWriter } from './jsonWriter';
 import { type BackupExport, exportAttachment, exportRecords, FILE_PROGRESS_WEIGHT } from './libraryExport';
-import { createProgressCounter } from './progress';
 
 export interface CreatedBackup {
   path: FilePath;

@@ -7,9 +7,8 @@ import type { Library } from '@/types/library';
 
 import type { ServiceContext } from '../context';
 import { getPhotoPath } from '../photoFiles';
-import type { TaskControl } from '../task';
+import { createProgressCounter, getPhaseControl, type TaskControl } from '../task';
 import { createChunkCipher } from './chunkCipher';
-import { createProgressCounter, getPhaseControl } from './progress';
 import type { StagedLibrary } from './stagedRecords';
 import { validateStaging } from './stagingValidation';
 import type { StagingWriter } from './stagingWriter';

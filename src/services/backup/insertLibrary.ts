@@ -2,7 +2,7 @@ import { normalizeLibraryViews } from '@/domain/viewState';
 import type { Tables } from '@/repositories/tables';
 
 import { hasPassword } from '../locks/lockSession';
-import type { ProgressCounter } from './progress';
+import type { ProgressCounter } from '../task';
 import { forEachStagedBatch, type StagedLibrary } from './stagedRecords';
 
 /** Saves a library that has no records on the phone, with its staged fields, records and attachments. */

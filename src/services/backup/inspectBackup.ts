@@ -1,9 +1,8 @@
 import type { PickedDocument } from '@/platform/pickers';
 
 import type { ServiceContext } from '../context';
-import { reportProgress, type TaskControl } from '../task';
+import { getPhaseControl, reportProgress, type TaskControl } from '../task';
 import { type MergeSummary, previewMerge } from './merge';
-import { getPhaseControl } from './progress';
 import { previewReplace, type ReplacePreview } from './replace';
 import { discardBackup, stageBackup, type StagedBackup } from './stageBackup';
 

@@ -8,7 +8,7 @@ import type { Attachment, LibraryRecord } from '@/types/record';
 
 import type { ServiceContext } from '../context';
 import { getPhotoPath } from '../photoFiles';
-import type { ProgressCounter } from './progress';
+import type { ProgressCounter } from '../task';
 
 /** The progress of one photo or chunk, in records: writing it takes about as long as 500 of them. */
 export const FILE_PROGRESS_WEIGHT = 500;

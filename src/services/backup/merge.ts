@@ -4,13 +4,12 @@ import type { Library } from '@/types/library';
 
 import type { ServiceContext } from '../context';
 import { hasPassword } from '../locks/lockSession';
-import type { TaskControl } from '../task';
+import { createProgressCounter, type ProgressCounter, type TaskControl } from '../task';
 import { applyLibraryMerge } from './applyMerge';
 import { commitRestore } from './commitRestore';
 import { insertStagedLibrary } from './insertLibrary';
 import type { MergeGrant, PasswordRequest } from './mergePasswords';
 import { createMergeCounts, type MergeCounts, planLibraryMerge, type SkipReason } from './mergePlan';
-import { createProgressCounter, type ProgressCounter } from './progress';
 import { assertStaged, type StagedBackup } from './stageBackup';
 import { countStagedRecords, type StagedLibrary } from './stagedRecords';
 

@@ -5,10 +5,9 @@ import type { Tables } from '@/repositories/tables';
 
 import { loadLibrary } from '../access';
 import type { ServiceContext } from '../context';
-import type { TaskControl } from '../task';
+import { createProgressCounter, getPhaseControl, type TaskControl } from '../task';
 import { decryptLibrary } from './decryptLibrary';
 import { insertPlainContents } from './insertLibrary';
-import { createProgressCounter, getPhaseControl } from './progress';
 import { runStaging, type StagingWriter } from './stagingWriter';
 
 const STAGING_PROGRESS_SHARE = 0.7;

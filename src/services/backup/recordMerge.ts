@@ -12,7 +12,7 @@ import type { Locale } from '@/types/locale';
 import type { Attachment, LibraryRecord, RecordKey, StoredRecord } from '@/types/record';
 import { splitIntoBatches } from '@/utils/collections';
 
-import type { ProgressCounter } from './progress';
+import type { ProgressCounter } from '../task';
 import { forEachStagedBatch, type StagedLibrary } from './stagedRecords';
 
 /** The two copies of one library, inside a read or a transaction. */

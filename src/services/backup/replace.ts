@@ -2,10 +2,9 @@ import type { Library } from '@/types/library';
 
 import type { ServiceContext } from '../context';
 import { hasPassword } from '../locks/lockSession';
-import type { TaskControl } from '../task';
+import { createProgressCounter, type TaskControl } from '../task';
 import { commitRestore } from './commitRestore';
 import { insertStagedLibrary } from './insertLibrary';
-import { createProgressCounter } from './progress';
 import type { StagedBackup } from './stageBackup';
 
 export interface ReplacePreview {

@@ -8,9 +8,14 @@ import type { Library } from '@/types/library';
 import { runWrite } from '../access';
 import type { ServiceContext } from '../context';
 import { hasPassword } from '../locks/lockSession';
-import { reportProgress, type TaskControl } from '../task';
+import {
+  createProgressCounter,
+  getPhaseControl,
+  type ProgressCounter,
+  reportProgress,
+  type TaskControl,
+} from '../task';
 import { createTemporaryPath } from '../temporaryFiles';
-import { createProgressCounter, getPhaseControl, type ProgressCounter } from './progress';
 import { countStagedAttachments, countStagedRecords, type StagedLibrary } from './stagedRecords';
 import { validateStaging } from './stagingValidation';
 import { runStaging, type StagingWriter } from './stagingWriter';

@@ -10,8 +10,7 @@ import type { Library } from '@/types/library';
 
 import type { ServiceContext } from '../context';
 import { isSupportedLockSalt } from '../locks/passwordHash';
-import type { TaskControl } from '../task';
-import { createProgressCounter, type ProgressCounter } from './progress';
+import { createProgressCounter, type ProgressCounter, type TaskControl } from '../task';
 import {
   countStagedAttachments,
   countStagedRecords,
