@@ -60,9 +60,10 @@ export function useLibraryForm(getBaseValues: () => LibraryForm): LibraryFormSta
   const navigation = useNavigation();
   const routeKey = useRoute().key;
   const [baseValues] = useState(getBaseValues);
+  const [initialValues] = useState(() => getUnsavedForm(routeKey) ?? baseValues);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { values, errors, setValues, validateForm } = useFormik({
-    initialValues: getUnsavedForm(routeKey) ?? baseValues,
+    initialValues,
     validate: validateLibraryForm,
     validateOnChange: isSubmitted,
     // submitForm below needs the errors of a failed validation, which Formik's own submit does not return.
@@ -70,7 +71,11 @@ export function useLibraryForm(getBaseValues: () => LibraryForm): LibraryFormSta
   });
   const hasChanges = JSON.stringify(values) !== JSON.stringify(baseValues);
   const { allowLeaving, discardDialog } = useDiscardGuard(hasChanges, clearUnsavedForm);
-  useEffect(() => setUnsavedForm(routeKey, values), [routeKey, values]);
+
+  useEffect(() => {
+    if (hasChanges) setUnsavedForm(routeKey, values);
+    else clearUnsavedForm();
+  }, [hasChanges, routeKey, values]);
 
   const submitForm: LibraryFormState['submitForm'] = async (onValid, onInvalid) => {
     setIsSubmitted(true);

@@ -50,7 +50,7 @@ export function EditFieldsScreen({ navigation, route }: ScreenProps<'EditFields'
     <FieldEditor
       form={form}
       storedFields={schema.fields}
-      isSaving={previewAction.isPending || applyAction.isPending}
+      isSaving={confirmationDialog === null && (previewAction.isPending || applyAction.isPending)}
       onSave={saveChanges}
       overlay={
         <>

@@ -28,7 +28,7 @@ export function LibrarySettingsScreen({ navigation, route }: ScreenProps<'Librar
     <Screen header={<Header title="Library settings" />}>
       <ScrollContent>
         <LibrarySummaryCard
-          trailing={
+          action={
             <Button
               label="Edit fields"
               variant="secondary"

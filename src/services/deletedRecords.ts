@@ -1,3 +1,4 @@
+import { getRetentionStart } from '@/domain/retention';
 import type { RecordKey } from '@/types/record';
 
 import { readLibrary, writeLibrary } from './access';
@@ -34,8 +35,9 @@ export function purgeRecords(
   );
 }
 
+/** Omits expired records, which are purged only at launch. */
 export function listDeletedRecordKeys(context: ServiceContext, libraryId: string): Promise<RecordKey[]> {
   return readLibrary(context, libraryId, (tables, storedLibrary) =>
-    tables.records.listDeletedKeys(storedLibrary),
+    tables.records.listDeletedKeys(storedLibrary, getRetentionStart(context.platform.clock.getTimeMs())),
   );
 }

@@ -16,13 +16,13 @@ import { MAX_FIELD_COUNT } from '@/constants/limits';
 import { SPACING } from '@/constants/tokens';
 import { SUMMARY_FIELD_COUNT } from '@/domain/recordSummary';
 import { useFieldActions } from '@/hooks/useFieldActions';
+import { useFieldScrolling } from '@/hooks/useFieldScrolling';
 import type { LibraryFormErrors, LibraryFormState } from '@/hooks/useLibraryForm';
 import type { Field } from '@/types/field';
 import { formatCount } from '@/utils/phrases';
 
 import { FieldList } from './FieldList';
 import { IconPicker } from './IconPicker';
-import { useFieldScrolling } from './useFieldScrolling';
 
 interface FieldEditorProps {
   form: LibraryFormState;

@@ -8,10 +8,9 @@ import { MenuSheet } from '@/components/ui/MenuSheet';
 import { TextPromptDialog } from '@/components/ui/TextPromptDialog';
 import { MAX_OPTION_COUNT } from '@/constants/limits';
 import { getOptionNameError } from '@/domain/libraryValidation';
+import { useOptionRemoval } from '@/hooks/useOptionRemoval';
 import type { Field } from '@/types/field';
 import type { EditedOption } from '@/types/libraryForm';
-
-import { useOptionRemoval } from './useOptionRemoval';
 
 interface OptionsEditorProps {
   options: EditedOption[];

@@ -28,12 +28,13 @@ export function LibraryCard({ summary, onOpen, onOpenMenu }: LibraryCardProps): 
   const isProtected = hasPassword(library);
   // The lock state changes before the summary reloads, so a relock hides the count at once.
   const isLocked = recordCount === null || (isProtected && unlockedUntil === null);
+  const isUnlocked = isProtected && !isLocked;
   const status = isLocked ? 'Locked' : formatEntryCount(recordCount);
 
   return (
     <Touchable
       aria-label={`${library.name}, ${status}`}
-      accessibilityHint={isProtected && !isLocked ? 'Unlocked' : undefined}
+      accessibilityHint={isUnlocked ? 'Unlocked' : undefined}
       accessibilityActions={MENU_ACTIONS}
       onAccessibilityAction={onOpenMenu}
       onPress={onOpen}
@@ -43,7 +44,7 @@ export function LibraryCard({ summary, onOpen, onOpenMenu }: LibraryCardProps): 
       <View style={styles.topLine}>
         <LibraryTile icon={library.icon} />
         {isProtected && (
-          <View style={[styles.badge, !isLocked && styles.unlockedBadge]}>
+          <View style={[styles.badge, isUnlocked && styles.unlockedBadge]}>
             <Icon
               name={isLocked ? 'lock' : 'lock-open'}
               size={16}
@@ -56,9 +57,16 @@ export function LibraryCard({ summary, onOpen, onOpenMenu }: LibraryCardProps): 
         <AppText variant="bodyStrong" numberOfLines={2}>
           {library.name}
         </AppText>
-        <AppText variant="secondary" color="onSurfaceVariant">
-          {isProtected && !isLocked ? `${status} · Unlocked` : status}
-        </AppText>
+        <View style={styles.statusLine}>
+          <AppText variant="secondary" color="onSurfaceVariant">
+            {status}
+          </AppText>
+          {isUnlocked && (
+            <AppText variant="label" color="onTagContainer">
+              Unlocked
+            </AppText>
+          )}
+        </View>
       </View>
     </Touchable>
   );
@@ -75,6 +83,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     padding: SPACING.lg,
   },
   topLine: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
+  statusLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   badge: { padding: 6, borderRadius: RADII.round, backgroundColor: colors.surfaceVariant },
   unlockedBadge: { backgroundColor: colors.tagContainer },
 }));

@@ -79,7 +79,7 @@ export function ViewSettingRows(): ReactElement {
           options={dateOptions}
         />
       ) : (
-        <Row label="Calendar" icon="calendar-month" description="Add a date field to use it" />
+        <Row label="Calendar" icon="calendar-month" description="Needs a date field" />
       )}
       {hasGraph && (
         <SettingRow name="graphXFieldId" label="Graph date" icon="swap-horiz" options={dateOptions} />

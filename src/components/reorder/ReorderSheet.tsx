@@ -28,6 +28,8 @@ interface ReorderSheetProps<Item> {
 
 /** Draggable rows are not recycled, so their number is bounded. */
 const MAX_ROW_COUNT = 60;
+/** The rows that are visible above the anchor when the sheet opens. */
+const CONTEXT_ROW_COUNT = 3;
 
 /** Reorders a list by dragging or with buttons. Mount it to open it, and unmount it in `onResult`. */
 export function ReorderSheet<Item>(props: ReorderSheetProps<Item>): ReactElement {
@@ -40,6 +42,12 @@ export function ReorderSheet<Item>(props: ReorderSheetProps<Item>): ReactElement
   const rows = items.slice(startIndex, startIndex + MAX_ROW_COUNT);
   const isChanged = items.some((item, index) => item !== initialItems[index]);
   const closeSheet = (): void => setIsVisible(false);
+
+  // The content height changes only when the rows are first laid out.
+  const scrollToAnchor = (_width: number, contentHeight: number): void => {
+    const rowsAboveCount = Math.max(0, anchorIndex - startIndex - CONTEXT_ROW_COUNT);
+    scrollRef.current?.scrollTo({ y: (rowsAboveCount * contentHeight) / rows.length, animated: false });
+  };
 
   const moveRow = (fromRowIndex: number, toRowIndex: number): void => {
     setItems(moveItem(items, startIndex + fromRowIndex, startIndex + toRowIndex));
@@ -88,7 +96,12 @@ export function ReorderSheet<Item>(props: ReorderSheetProps<Item>): ReactElement
           {`Showing ${formatInteger(startIndex + 1)} to ${formatInteger(startIndex + rows.length)} of ${formatInteger(items.length)}`}
         </AppText>
       )}
-      <Animated.ScrollView ref={scrollRef} style={styles.scroll} contentContainerStyle={styles.content}>
+      <Animated.ScrollView
+        ref={scrollRef}
+        onContentSizeChange={scrollToAnchor}
+        style={styles.scroll}
+        contentContainerStyle={styles.content}
+      >
         <SortableList
           data={rows}
           keyExtractor={getKey}

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 
 import { useServiceContext } from '@/contexts/ServicesContext';
 import { isChoiceField } from '@/domain/fieldTypes';
-import { useAction } from '@/hooks/useAction';
-import { useConfirmation } from '@/hooks/useConfirmation';
 import { countRecords } from '@/services/recordQueries';
 import type { Field } from '@/types/field';
 import type { EditedOption } from '@/types/libraryForm';
 import { formatCount } from '@/utils/phrases';
+
+import { useAction } from './useAction';
+import { useConfirmation } from './useConfirmation';
 
 interface OptionRemoval {
   /** Removes an unused option at once, and asks first when records use it. */
