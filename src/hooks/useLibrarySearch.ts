@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
@@ -5,16 +6,16 @@ import { useServiceContext } from '@/contexts/ServicesContext';
 import { listLibraries } from '@/services/libraries';
 import { hasPassword } from '@/services/locks/lockSession';
 import { searchLibraries, type SearchResults } from '@/services/search';
-import type { Library } from '@/types/library';
 
 import { getAppQueryKey } from './queryClient';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useAppQuery } from './useServiceQuery';
 
 const SEARCH_DELAY_MS = 150;
+const PREVIOUS_RESULTS_TIMEOUT_MS = 400;
 
 export interface LibrarySearch {
-  /** Undefined until the first search finishes. While a newer search runs, these are the previous results. */
+  /** Undefined while a search runs, except that the previous results stay briefly to avoid flicker. */
   results: SearchResults | undefined;
   lockedLibraryCount: number;
   error: Error | null;
@@ -23,26 +24,33 @@ export interface LibrarySearch {
 
 export function useLibrarySearch(searchText: string): LibrarySearch {
   const context = useServiceContext();
+  const isFocused = useIsFocused();
   const debouncedText = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
   // A result belongs to its text's query key, so a slow earlier search cannot replace a newer one.
-  const { data, error, refetch } = useQuery({
+  const { data, error, refetch, isPlaceholderData } = useQuery({
     queryKey: getAppQueryKey('search', debouncedText),
     queryFn: ({ signal }) => searchLibraries(context, debouncedText, { signal }),
     placeholderData: keepPreviousData,
+    // Behind an opened result, each save would otherwise wait for a search of every library.
+    enabled: isFocused,
   });
-  const { data: summaries = [] } = useAppQuery(['libraries'], listLibraries);
+  const isSlow = useDebouncedValue(isPlaceholderData, PREVIOUS_RESULTS_TIMEOUT_MS) && isPlaceholderData;
 
   // A relock hides its library's results at once, without waiting for the search to run again.
+  const { data: summaries = [] } = useAppQuery(['libraries'], listLibraries);
   const lockStates = useStore(context.lockStore, (state) => state.lockStates);
-  const isLocked = ({ library }: { library: Library }): boolean =>
-    hasPassword(library) && !lockStates[library.id]?.unlockedUntil;
+  const lockedIds = new Set(
+    [...summaries, ...(data?.groups ?? [])]
+      .filter(({ library }) => hasPassword(library) && !lockStates[library.id]?.unlockedUntil)
+      .map(({ library }) => library.id),
+  );
 
   return {
     results:
-      data && data.words.length > 0
-        ? { ...data, groups: data.groups.filter((group) => !isLocked(group)) }
+      data && data.words.length > 0 && !isSlow
+        ? { ...data, groups: data.groups.filter(({ library }) => !lockedIds.has(library.id)) }
         : undefined,
-    lockedLibraryCount: summaries.filter(isLocked).length,
+    lockedLibraryCount: lockedIds.size,
     error,
     refetch,
   };

@@ -1,12 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import { usePlatform } from '@/contexts/ServicesContext';
 import { toDayValue } from '@/domain/values/dates';
 
-/** Returns the current day as `YYYY-MM-DD`. It updates when the app returns from the background. */
+/** Returns the current day as `YYYY-MM-DD`. It is read on each render, and when the app resumes. */
 export function useToday(): string {
   const { clock, appState } = usePlatform();
-  const [today, setToday] = useState(() => toDayValue(clock.getTimeMs()));
-  useEffect(() => appState.subscribe(() => setToday(toDayValue(clock.getTimeMs()))), [appState, clock]);
-  return today;
+  const subscribe = useCallback((listener: () => void) => appState.subscribe(listener), [appState]);
+  return useSyncExternalStore(subscribe, () => toDayValue(clock.getTimeMs()));
 }

@@ -1,20 +1,16 @@
 import { getSearchWords } from '@/domain/text';
-import type { StoredLibrary } from '@/repositories/sql';
-import type { Tables } from '@/repositories/tables';
+import type { LibraryMatches } from '@/repositories/searchQueries';
 import type { LibrarySchema } from '@/types/library';
-import type { LibraryRecord } from '@/types/record';
+import { splitIntoBatches } from '@/utils/collections';
 
 import type { ServiceContext } from './context';
 import { isLibraryLocked } from './locks/lockSession';
 import { reportProgress, type TaskControl } from './task';
 
 const RECORDS_PER_GROUP = 3;
+const LIBRARY_BATCH_SIZE = 50;
 
-export interface SearchGroup extends LibrarySchema {
-  matchCount: number;
-  /** The newest matches. */
-  records: LibraryRecord[];
-}
+export type SearchGroup = LibrarySchema & LibraryMatches;
 
 export interface SearchResults {
   /** The folded words that every result contains. */
@@ -23,25 +19,7 @@ export interface SearchResults {
   groups: SearchGroup[];
 }
 
-async function searchLibrary(
-  context: ServiceContext,
-  tables: Tables,
-  storedLibrary: StoredLibrary,
-  searchText: string,
-): Promise<SearchGroup | null> {
-  const keys = await tables.recordQueries.listKeys(
-    storedLibrary,
-    { searchText, filters: [], sortFieldId: null, sortDir: 'asc' },
-    context.platform.locale.languageTag,
-  );
-  if (keys.length === 0) return null;
-  const newestKeys = keys.slice(0, RECORDS_PER_GROUP);
-  const records = await tables.records.getByKeys(storedLibrary, newestKeys);
-  records.sort((first, second) => newestKeys.indexOf(first.key) - newestKeys.indexOf(second.key));
-  return { library: storedLibrary.library, fields: storedLibrary.fields, matchCount: keys.length, records };
-}
-
-/** Searches every unlocked library. Cancelling through `control` stops it before the next library. */
+/** Searches every unlocked library. Cancelling through `control` stops it before the next batch of libraries. */
 export async function searchLibraries(
   context: ServiceContext,
   searchText: string,
@@ -50,16 +28,19 @@ export async function searchLibraries(
   const words = getSearchWords(searchText);
   if (words.length === 0) return { words, groups: [] };
 
+  const isUnlocked = ({ library }: LibrarySchema): boolean => !isLibraryLocked(context, library);
   const groups: SearchGroup[] = [];
   await context.repository.read(async (tables) => {
-    const storedLibraries = await tables.libraries.list();
-    for (const [index, storedLibrary] of storedLibraries.entries()) {
-      reportProgress(control, index, storedLibraries.length);
-      if (isLibraryLocked(context, storedLibrary.library)) continue;
-      const group = await searchLibrary(context, tables, storedLibrary, searchText);
-      if (group) groups.push(group);
+    const batches = splitIntoBatches((await tables.libraries.list()).filter(isUnlocked), LIBRARY_BATCH_SIZE);
+    for (const [batchIndex, storedLibraries] of batches.entries()) {
+      reportProgress(control, batchIndex, batches.length);
+      const batchMatches = await tables.searchQueries.findMatches(storedLibraries, words, RECORDS_PER_GROUP);
+      storedLibraries.forEach(({ library, fields }, index) => {
+        const matches = batchMatches[index];
+        if (matches && matches.matchCount > 0) groups.push({ library, fields, ...matches });
+      });
     }
   });
-  // A library can relock while later ones are searched.
-  return { words, groups: groups.filter(({ library }) => !isLibraryLocked(context, library)) };
+  // A library can relock while the search runs.
+  return { words, groups: groups.filter(isUnlocked) };
 }

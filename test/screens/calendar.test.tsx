@@ -88,6 +88,17 @@ test('an empty month links to the nearest day with a record', async () => {
   expect(getControl('Moved house')).toBeVisible();
 });
 
+test('a record added from a selected day starts with that day', async () => {
+  await openCalendar();
+  await pressControl('Thursday 12 March, no entries');
+
+  await pressControl('Add entry');
+  await typeText('Name', 'Market');
+  await pressControl('Save');
+
+  expect(getControl('Thursday 12 March, 1 entry')).toBeChecked();
+});
+
 test('the search limits the days that have records', async () => {
   await openCalendar([
     { Name: 'Dentist', Date: '2026-03-02' },

@@ -77,7 +77,7 @@ test('Retry loads a summary that failed', async () => {
   const { faults } = await openNewLibrary(EXPENSES);
   faults.failMatching(/FROM records/);
   await openSummary();
-  expect(screen.getByText('The summary couldn’t be worked out')).toBeVisible();
+  expect(screen.getByText('The summary couldn’t be loaded')).toBeVisible();
 
   faults.clear();
   await pressControl('Retry');

@@ -1,8 +1,9 @@
 import { TaskCancelledError } from '@/domain/errors';
+import { deleteRecords } from '@/services/deletedRecords';
 import { lockLibrary, startUnlockSession } from '@/services/locks/lockSession';
 import { searchLibraries } from '@/services/search';
 
-import { createTestContext, createTestLibrary } from '../support/builders';
+import { createTestContext, createTestLibrary, listRecords } from '../support/builders';
 
 test('groups matches by library, and omits a library without any', async () => {
   const context = await createTestContext();
@@ -24,7 +25,31 @@ test('a group holds its three newest matches', async () => {
 
   const { groups } = await searchLibraries(context, 'note');
 
-  expect(groups[0]?.records.flatMap(({ values }) => Object.values(values))).toEqual(['Note 4', 'Note 3', 'Note 2']);
+  expect(groups[0]?.records.flatMap(({ values }) => Object.values(values))).toEqual([
+    'Note 4',
+    'Note 3',
+    'Note 2',
+  ]);
+});
+
+test('every word must match', async () => {
+  const context = await createTestContext();
+  await createTestLibrary(context, { records: [{ Name: 'Green apple' }, { Name: 'Green tea' }] });
+
+  expect((await searchLibraries(context, 'apple green')).groups).toMatchObject([{ matchCount: 1 }]);
+});
+
+test('a deleted record is not found', async () => {
+  const context = await createTestContext();
+  const library = await createTestLibrary(context, { records: [{ Name: 'Apple' }] });
+  const records = await listRecords(context, library.id);
+  await deleteRecords(
+    context,
+    library.id,
+    records.map(({ key }) => key),
+  );
+
+  expect((await searchLibraries(context, 'apple')).groups).toEqual([]);
 });
 
 test('blank text matches nothing', async () => {
@@ -60,10 +85,9 @@ test('a library that relocks during the search gives no group', async () => {
   expect((await searchLibraries(context, 'apple')).groups).toEqual([]);
 });
 
-test('a cancelled search stops before the next library', async () => {
+test('a cancelled search stops before the next batch of libraries', async () => {
   const context = await createTestContext();
-  await createTestLibrary(context);
-  await createTestLibrary(context);
+  for (let index = 0; index < 60; index += 1) await createTestLibrary(context);
   const controller = new AbortController();
   context.platform.faults.intercept(({ description }) => {
     if (description.includes('search_text')) controller.abort();
@@ -76,7 +100,8 @@ test('a cancelled search stops before the next library', async () => {
 
 test('finds a match in each of 1,000 libraries', async () => {
   const context = await createTestContext();
-  for (let index = 0; index < 1000; index += 1) await createTestLibrary(context, { records: [{ Name: 'Apple' }] });
+  for (let index = 0; index < 1000; index += 1)
+    await createTestLibrary(context, { records: [{ Name: 'Apple' }] });
 
   expect((await searchLibraries(context, 'apple')).groups).toHaveLength(1000);
 });

@@ -12,9 +12,8 @@ import { useLibrary } from '@/contexts/LibraryContext';
 import { useServiceContext } from '@/contexts/ServicesContext';
 import { isDateField, isNumberField } from '@/domain/fieldTypes';
 import { useAction } from '@/hooks/useAction';
+import { useGraphTitle } from '@/hooks/useGraphTitle';
 import { updateLibraryViews } from '@/services/libraries';
-
-import { useGraphTitle } from './useGraphTitle';
 
 const AXES = [
   { setting: 'graphYFieldId', title: 'Number to plot', isEligible: isNumberField },

@@ -10,9 +10,12 @@ interface ChartDrawingProps {
   layout: ChartLayout;
 }
 
-/** With less horizontal space than this for each point, dots would merge into the line. */
-const MIN_DOT_SPACING = 6;
-const MAX_SPARSE_POINT_COUNT = 15;
+/** Dots shrink as the points get closer, and are omitted where they would merge into the line. */
+const DOT_SIZES = [
+  { minSpacing: 18, radius: 4 },
+  { minSpacing: 6, radius: 2.6 },
+  { minSpacing: 2.5, radius: 1.8 },
+];
 
 /** Memoized, so that dragging across the points does not rebuild the paths. */
 export const ChartDrawing = memo(function ChartDrawing({ layout }: ChartDrawingProps): ReactElement {
@@ -28,8 +31,8 @@ export const ChartDrawing = memo(function ChartDrawing({ layout }: ChartDrawingP
 
   const linePath = buildLinePath(points);
   const areaPath = `${linePath}V${plot.bottom}H${points[0]?.x ?? plot.left}Z`;
-  const hasDots = points.length * MIN_DOT_SPACING <= plot.right - plot.left;
-  const dotRadius = points.length <= MAX_SPARSE_POINT_COUNT ? 4 : 2.6;
+  const pointSpacing = (plot.right - plot.left) / points.length;
+  const dotRadius = DOT_SIZES.find(({ minSpacing }) => pointSpacing >= minSpacing)?.radius;
   const hasTrend = trendPoints.length > 0;
 
   return (
@@ -59,8 +62,14 @@ export const ChartDrawing = memo(function ChartDrawing({ layout }: ChartDrawingP
         </Text>
       ))}
       <Path d={areaPath} fill="url(#area)" />
-      <Path d={linePath} stroke={lineColor} strokeWidth={hasTrend ? 1.4 : 2} {...strokeProps} />
-      {hasDots &&
+      <Path
+        d={linePath}
+        stroke={lineColor}
+        strokeWidth={2}
+        strokeOpacity={hasTrend ? 0.5 : 1}
+        {...strokeProps}
+      />
+      {dotRadius !== undefined &&
         points.map(({ index, x, y }) => (
           <Circle key={index} testID="graph-point" cx={x} cy={y} r={dotRadius} fill={lineColor} />
         ))}

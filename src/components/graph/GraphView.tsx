@@ -68,5 +68,5 @@ export function GraphView({ criteria }: GraphViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SIZES.floatingButtonClearance },
-  statistics: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
+  statistics: { paddingVertical: SPACING.md },
 });

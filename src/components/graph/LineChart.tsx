@@ -11,11 +11,11 @@ import {
   findNearestPoint,
 } from '@/domain/graph/layout';
 import { describeGraph, describePoint, type GraphModel } from '@/domain/graph/model';
+import { useGraphTitle } from '@/hooks/useGraphTitle';
 import type { RecordKey } from '@/types/record';
 
 import { ChartDrawing } from './ChartDrawing';
 import { PointCallout } from './PointCallout';
-import { useGraphTitle } from './useGraphTitle';
 
 interface LineChartProps {
   model: GraphModel;

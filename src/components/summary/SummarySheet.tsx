@@ -36,7 +36,7 @@ function SummaryContent({ filters, searchText }: RecordCriteria): ReactElement {
     const message = getUserMessage(error, 'Nothing has been changed or lost.');
     return (
       <>
-        <Notice tone="error" title="The summary couldn’t be worked out" message={message} />
+        <Notice tone="error" title="The summary couldn’t be loaded" message={message} />
         <Button label="Retry" icon="refresh" onPress={() => void refetch()} />
       </>
     );
