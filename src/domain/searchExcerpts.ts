@@ -37,7 +37,7 @@ export interface SearchExcerpt {
 }
 
 /** Splits a short `text` at the occurrences of `words`, which are already folded. */
-export function splitAtMatches(text: string, words: readonly string[]): TextSegment[] {
+function splitAtMatches(text: string, words: readonly string[]): TextSegment[] {
   const characters = text.match(CHARACTER_PATTERN) ?? [];
   const foldedCharacters = characters.map(foldForSearch);
   const foldedText = foldedCharacters.join('');
