@@ -19,14 +19,14 @@ async function openNewEntry(page: Page, libraryName: string) {
   await pressControls(page, 'Add entry');
 }
 
-async function reloadAndOpenEntry(page: Page, libraryName: string, title: string) {
+async function loadAppAndOpenEntry(page: Page, libraryName: string, title: string) {
   await openPreview(page, 'edge');
   await openLibrary(page, libraryName);
   await pressControls(page, title);
 }
 
 async function openPhotoViewer(page: Page) {
-  await reloadAndOpenEntry(page, 'All types', 'Sample entry');
+  await loadAppAndOpenEntry(page, 'All types', 'Sample entry');
   await pressControls(page, 'Image, photo 1');
   await expect(page.getByRole('img', { name: 'Photo 1 of 2' })).toBeVisible();
 }
@@ -41,7 +41,7 @@ test('an entry with all 14 types survives a reload unchanged', async ({ page }) 
   await addPhoto(page, 'Image');
   await saveEntry(page);
 
-  await reloadAndOpenEntry(page, 'All types', TYPED_TEXTS.Text);
+  await loadAppAndOpenEntry(page, 'All types', TYPED_TEXTS.Text);
   await pressControls(page, 'Edit');
   await expect(page.getByRole('heading', { name: 'Edit entry' })).toBeVisible();
   await pressControls(page, 'Show Secret');
@@ -67,7 +67,7 @@ for (const timezoneId of ['Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
       await pickDate(page, 'Date', '2025-01-01');
       await saveEntry(page);
 
-      await reloadAndOpenEntry(page, 'Empty', 'New year');
+      await loadAppAndOpenEntry(page, 'Empty', 'New year');
 
       await expect(page.getByText('Wednesday 1 January 2025')).toBeVisible();
     });

@@ -1,4 +1,4 @@
-export const CHARACTER_SETS = {
+const CHARACTER_SETS = {
   lowercase: 'abcdefghijklmnopqrstuvwxyz',
   uppercase: 'ABCDEFGHIJKLMNOPQRSTUVWXYZ',
   digits: '0123456789',

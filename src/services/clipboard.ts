@@ -3,7 +3,7 @@ import type { Clipboard, Unsubscribe } from '@/platform/system';
 import type { ServiceContext } from './context';
 import { readClocks } from './locks/lockSession';
 
-export const SECRET_CLIPBOARD_DURATION_MS = 60_000;
+const SECRET_CLIPBOARD_DURATION_MS = 60_000;
 
 const expiryCancellations = new WeakMap<Clipboard, Unsubscribe>();
 

@@ -103,12 +103,14 @@ export async function recoverPendingPhotos(context: ServiceContext): Promise<Lib
   const [latestDraft] = drafts;
   if (!latestDraft) return null;
 
+  const pickedPhotos = await context.platform.photoPicker.getPendingPhotos();
   let addedCount = 0;
-  for (const pickedPhoto of await context.platform.photoPicker.getPendingPhotos()) {
+  for (const pickedPhoto of pickedPhotos) {
     if (await importPhoto(context, latestDraft, pickedPhoto)) addedCount += 1;
   }
   for (const draft of drafts) await endPhotoRequest(context, draft);
-  if (addedCount === 0) return null;
+  if (pickedPhotos.length === 0) return null;
+  if (addedCount === 0) throw new Error(`No pending photo was imported: photoCount=${pickedPhotos.length}`);
   context.changes.emit(latestDraft.libraryId);
   return getLibrary(context, latestDraft.libraryId);
 }

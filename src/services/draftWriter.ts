@@ -17,8 +17,9 @@ export interface DraftWriter {
 
 /** `onError` receives the first failure of each series of failed writes. */
 export function createDraftWriter(context: ServiceContext, onError: (error: unknown) => void): DraftWriter {
-  let buildPendingDraft: (() => EditorDraft) | null = null;
+  let buildLatestDraft: (() => EditorDraft) | null = null;
   let cancelTimer: Unsubscribe | null = null;
+  let isWritePending = false;
   let isClosed = false;
   let hasLastWriteFailed = false;
 
@@ -28,7 +29,7 @@ export function createDraftWriter(context: ServiceContext, onError: (error: unkn
       hasLastWriteFailed = false;
     } catch (error) {
       // The next flush retries.
-      buildPendingDraft ??= buildDraft;
+      isWritePending = true;
       if (!hasLastWriteFailed) onError(error);
       hasLastWriteFailed = true;
     }
@@ -37,16 +38,16 @@ export function createDraftWriter(context: ServiceContext, onError: (error: unkn
   function flush(): void {
     cancelTimer?.();
     cancelTimer = null;
-    if (isClosed || !buildPendingDraft) return;
-    const buildDraft = buildPendingDraft;
-    buildPendingDraft = null;
-    void writeDraft(buildDraft);
+    if (isClosed || !isWritePending || !buildLatestDraft) return;
+    isWritePending = false;
+    void writeDraft(buildLatestDraft);
   }
 
   return {
     flush,
     schedule(buildDraft) {
-      buildPendingDraft = buildDraft;
+      buildLatestDraft = buildDraft;
+      isWritePending = true;
       cancelTimer ??= context.platform.clock.startTimer(flush, DRAFT_WRITE_DELAY_MS);
     },
     async closeWith(operation) {

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import * as fieldInputModule from '@/components/fields/FieldInput';
 import { DEFAULT_VIEW_STATE } from '@/domain/viewState';
 import { saveViewState } from '@/services/viewStates';
+import { updateLibraryScreenState } from '@/stores/libraryScreenStore';
 
 import { GERMAN } from '../fakes/locales';
 import { ALL_TYPE_FIELDS, ALL_TYPE_VALUES } from '../support/allFieldTypes';
@@ -62,6 +63,15 @@ test('returns to the library after saving an edit', async () => {
   await pressControl('Save');
 
   expect(getControl('New name')).toBeVisible();
+});
+
+test('starts a new record on the selected calendar day', async () => {
+  const { library } = await launchLibrary({ fields: { Day: 'date' } }, ['Calendar']);
+  act(() => updateLibraryScreenState(library.id, { selectedDay: '2026-03-02' }));
+
+  await pressControl('Add entry');
+
+  expect(getControl('Day, Monday 2 March 2026')).toBeVisible();
 });
 
 test('clears a rating', async () => {

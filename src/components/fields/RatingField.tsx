@@ -55,7 +55,7 @@ export function RatingField({ value, onChange, ...fieldProps }: RatingFieldProps
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  row: { flexDirection: 'row' },
   // The margin aligns the first star's outline with the label.
   stars: { flexDirection: 'row', marginStart: -5 },
   star: {

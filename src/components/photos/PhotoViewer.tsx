@@ -105,7 +105,7 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement {
 const styles = StyleSheet.create({
   viewer: { flex: 1, overflow: 'hidden', backgroundColor: 'black' },
   fill: { flex: 1 },
-  page: { position: 'absolute', top: 0, bottom: 0, overflow: 'hidden' },
+  page: { position: 'absolute', top: 0, bottom: 0, overflow: 'hidden', pointerEvents: 'none' },
   photo: { flex: 1, backgroundColor: 'transparent' },
   bar: {
     position: 'absolute',

@@ -26,7 +26,7 @@ import type { LibrarySchema } from '@/types/library';
 import type { Photo } from '@/types/record';
 
 /** `outdated` means that the record was saved again after the draft was written. */
-export type DraftStatus = 'none' | 'restored' | 'outdated';
+type DraftStatus = 'none' | 'restored' | 'outdated';
 
 interface FormValues {
   inputs: RecordInputs;
