@@ -7,6 +7,8 @@ const PLAIN_DECIMAL_PATTERN = /^(\d+(\.\d*)?|\.\d+)$/;
 // Groups of three, or the Indian form 12,34,567.
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}(_\d{3})+$|^[1-9]\d?(_\d{2})+_\d{3}$/;
 const AMBIGUOUS_NUMBER_PATTERN = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
+// Bank statements write (4.50) or 4,50-. Without a separator, (2019) is more often a year or a footnote.
+const ACCOUNTING_NEGATIVE_PATTERN = /^\(([\d' ]+[.,][\d.,]*\d)\)$|^([\d' ]+[.,][\d.,]*\d)-$/;
 const MIN_GROUPED_DIGIT_COUNT = 5;
 
 /** Maps the digits, signs and separators of other keyboards to ASCII. */
@@ -19,6 +21,10 @@ function normalizeSymbols(text: string): string {
     .replaceAll('’', "'")
     .replaceAll('٫', '.')
     .replaceAll('٬', ',');
+}
+
+function normalizeNumberText(text: string): string {
+  return normalizeSymbols(text).trim().replace(ACCOUNTING_NEGATIVE_PATTERN, '-$1$2');
 }
 
 function removeGrouping(integerText: string, groupingSeparator: string): string | null {
@@ -54,7 +60,7 @@ export function parseNumber(text: string, separators: NumberSeparators): number 
   const isPlain = text.length <= MAX_SIGNIFICANT_DIGITS && PLAIN_DECIMAL_PATTERN.test(text);
   if (isPlain && separators.decimalSeparator === '.') return Number(text);
 
-  const match = NUMBER_PATTERN.exec(normalizeSymbols(text).trim());
+  const match = NUMBER_PATTERN.exec(normalizeNumberText(text));
   if (!match) return null;
   const [, sign = '', digitText = '', exponent = ''] = match;
   const decimalSeparator = normalizeSymbols(separators.decimalSeparator);
@@ -77,7 +83,7 @@ export function parseNumber(text: string, separators: NumberSeparators): number 
  * for text that has no separator or is not a number.
  */
 export function detectDecimalSeparator(text: string): '.' | ',' | 'ambiguous' | null {
-  const asciiText = normalizeSymbols(text);
+  const asciiText = normalizeNumberText(text);
   const lastIndex = Math.max(asciiText.lastIndexOf('.'), asciiText.lastIndexOf(','));
   if (lastIndex === -1 || !NUMBER_PATTERN.test(asciiText)) return null;
   if (AMBIGUOUS_NUMBER_PATTERN.test(asciiText)) return 'ambiguous';
