@@ -5,8 +5,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useServiceContext } from '@/contexts/ServicesContext';
 import { suggestLibraryName } from '@/domain/csv/fileNames';
 import type { ImportPlan } from '@/domain/csv/importPlan';
-import { getUserMessage } from '@/domain/errors';
-import { assertValid, libraryNameSchema } from '@/domain/libraryValidation';
+import { getLibraryNameError } from '@/domain/libraryValidation';
 import { useAction } from '@/hooks/useAction';
 import { useCsvImport } from '@/hooks/useCsvImport';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -15,15 +14,6 @@ import type { ScreenProps } from '@/navigation/routes';
 import { importLibrary } from '@/services/csv/importRecords';
 import { showSnackbar } from '@/stores/snackbarStore';
 import { formatEntryCount } from '@/utils/phrases';
-
-function getNameError(name: string): string | undefined {
-  try {
-    assertValid(libraryNameSchema, name);
-    return undefined;
-  } catch (error) {
-    return getUserMessage(error, 'Choose another name');
-  }
-}
 
 export function ImportLibraryScreen({ navigation }: ScreenProps<'ImportLibrary'>): ReactElement {
   const context = useServiceContext();
@@ -51,7 +41,7 @@ export function ImportLibraryScreen({ navigation }: ScreenProps<'ImportLibrary'>
           <TextField
             label="Library name"
             value={name}
-            error={getNameError(name)}
+            error={getLibraryNameError(name)}
             enterKeyHint="done"
             onChangeText={setTypedName}
           />

@@ -52,7 +52,7 @@ test('importing a weight log opens its graph', async () => {
 
   await pressControl('Import 3 entries');
 
-  expect(screen.getByLabelText(/Weight.*3 (points|entries)/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Line graph of Weight.*3 points/)).toBeOnTheScreen();
 });
 
 test('a double tap on Import creates one library with the typed name', async () => {

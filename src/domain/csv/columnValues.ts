@@ -17,7 +17,7 @@ import {
 type ValueField = Pick<FieldDefinition, 'type' | 'options'>;
 
 export interface ColumnValues {
-  /** The result of `parseValue` for each of the column's distinct cells. */
+  /** The result of `parseValue` for each of the column's `cells`. */
   values: (FieldValue | null | undefined)[];
   hasMisfit: boolean;
   /** Present when the cells do not settle their convention, whether or not the user has chosen one. */
@@ -68,11 +68,13 @@ export function parseColumn(
   return parseCells(column, field, chosenConvention, false);
 }
 
+/** A quick test that rules out most types before the whole column is read. */
+export function fitsFirstCell(column: CsvColumn, field: ValueField): boolean {
+  const firstText = column.texts.find(Boolean) ?? '';
+  return listTextFormats(field.type).some((format) => parseValue(field, firstText, format) !== null);
+}
+
 /** True when every cell of `column` fits `field`. */
 export function* fitsField(column: CsvColumn, field: ValueField): Steps<boolean> {
-  const firstText = column.texts.find(Boolean) ?? '';
-  if (listTextFormats(field.type).every((format) => parseValue(field, firstText, format) === null))
-    return false;
-  const { hasMisfit } = yield* parseCells(column, field, undefined, true);
-  return !hasMisfit;
+  return fitsFirstCell(column, field) && !(yield* parseCells(column, field, undefined, true)).hasMisfit;
 }

@@ -35,6 +35,7 @@ export const TOO_MANY_CELLS_MESSAGE = `Fieldkeep imports up to ${formatInteger(M
 
 /** Papa Parse takes one kind of line end, and no space before an opening quote. Quoted text stays unchanged. */
 function normalizeSyntax(text: string, delimiter: string): string {
+  if (!text.includes('\r') && !text.includes(' "')) return text;
   if (!text.includes('"')) return text.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
   const quotedCell = '"[^"]*(?:""[^"]*)*(?:"|$)';
   const pattern = new RegExp(`(^|[${delimiter}\\n]|\\r\\n?) *(${quotedCell})|\\r\\n?`, 'g');

@@ -8,7 +8,10 @@ import { MAX_CSV_CELL_COUNT, MAX_CSV_COLUMN_COUNT } from './limits';
 import { type CsvFile, type CsvRow, TOO_MANY_CELLS_MESSAGE } from './rows';
 import { STEP_SIZE, type Steps } from './steps';
 
-/** A column stores each distinct cell once, so that each is parsed once. */
+/** Past this many distinct cells, looking for repetitions costs more than parsing them again. */
+const MAX_DEDUPLICATED_CELL_COUNT = 10_000;
+
+/** A column stores a repeated cell once, so that it is parsed once. */
 export interface CsvColumn {
   /** The position in the file's rows. */
   index: number;
@@ -16,7 +19,7 @@ export interface CsvColumn {
   /** A valid and unique field label. */
   label: string;
   isSecret: boolean;
-  /** The distinct cells, unchanged, in order of appearance. */
+  /** The cells, unchanged, in order of appearance. */
   cells: string[];
   /** The result of `getCellText` for each of `cells`. */
   texts: string[];
@@ -50,11 +53,12 @@ function* collectCells(column: CsvColumn, rows: readonly CsvRow[]): Steps<void> 
   const indexesByCell = new Map<string, number>();
   for (let rowIndex = 0; rowIndex < rows.length; rowIndex += 1) {
     const cell = rows[rowIndex]?.cells[index] ?? '';
-    let cellIndex = indexesByCell.get(cell);
+    const isDeduplicated = cells.length < MAX_DEDUPLICATED_CELL_COUNT;
+    let cellIndex = isDeduplicated ? indexesByCell.get(cell) : undefined;
     if (cellIndex === undefined) {
       const text = getCellText(cell);
       cellIndex = cells.length;
-      indexesByCell.set(cell, cellIndex);
+      if (isDeduplicated) indexesByCell.set(cell, cellIndex);
       cells.push(cell);
       texts.push(text);
       if (text !== cell && isTextFormula(cell)) column.isMarkedAsText = true;

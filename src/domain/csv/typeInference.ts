@@ -3,7 +3,7 @@ import type { FieldType } from '@/types/field';
 import { extractDigits } from '../text';
 import { hasTimeOfDay } from '../values/dateText';
 import { inferChoiceType, listOptions } from './choiceInference';
-import { fitsField } from './columnValues';
+import { fitsField, fitsFirstCell } from './columnValues';
 import { hasHeaderHint } from './headerHints';
 import { STEP_SIZE, type Steps } from './steps';
 import type { CsvColumn } from './table';
@@ -45,6 +45,12 @@ function* isCheckboxColumn(column: CsvColumn): Steps<boolean> {
   return !isCount && (yield* fitsType(column, 'checkbox'));
 }
 
+function* inferDateType(column: CsvColumn): Steps<FieldType | null> {
+  if (!fitsFirstCell(column, { type: 'date', options: [] })) return null;
+  const type = (yield* hasText(column, hasTimeOfDay)) ? 'dateTime' : 'date';
+  return (yield* fitsType(column, type)) ? type : null;
+}
+
 function* isNumberColumn(column: CsvColumn): Steps<boolean> {
   if (column.isMarkedAsText || hasHeaderHint(column.header, 'code')) return false;
   return (
@@ -73,8 +79,8 @@ export function* inferType(column: CsvColumn): Steps<FieldType> {
   if (column.filledCount === 0) return 'text';
   if (hasHeaderHint(column.header, 'rating') && (yield* fitsType(column, 'rating'))) return 'rating';
   if (yield* isCheckboxColumn(column)) return 'checkbox';
-  const dateType = (yield* hasText(column, hasTimeOfDay)) ? 'dateTime' : 'date';
-  if (yield* fitsType(column, dateType)) return dateType;
+  const dateType = yield* inferDateType(column);
+  if (dateType !== null) return dateType;
   if (yield* isNumberColumn(column)) return 'number';
   if (yield* isUrlColumn(column)) return 'url';
   if (yield* fitsType(column, 'email')) return 'email';

@@ -12,7 +12,7 @@ import { readLibrary } from '../access';
 import type { ServiceContext } from '../context';
 import { getLibrary } from '../libraries';
 import { runSystemDialog } from '../locks/autoLock';
-import { reportProgress, type TaskControl } from '../task';
+import { createProgressCounter, reportProgress, type TaskControl } from '../task';
 import { createTemporaryPath } from '../temporaryFiles';
 
 export interface ExportOptions {
@@ -41,13 +41,12 @@ function writeRecords(
     // A spreadsheet grows downwards, so without a sort the oldest record comes first.
     if (query.sortFieldId === null) keys.reverse();
 
+    const addProgress = createProgressCounter(context, control, keys.length);
     const encoder = new TextEncoder();
     const writer = await files.openWriter(path);
     try {
       await writer.write(encoder.encode(formatCsvHeader(fields)));
-      let writtenCount = 0;
       for (const batch of splitIntoBatches(keys, RECORD_BATCH_SIZE)) {
-        reportProgress(control, writtenCount, keys.length);
         const records = await tables.records.getByKeys(storedLibrary, batch);
         const valuesByKey = new Map(records.map((record) => [record.key, record.values]));
         const text = formatCsvRecords(
@@ -55,7 +54,7 @@ function writeRecords(
           batch.map((key) => valuesByKey.get(key) ?? {}),
         );
         await writer.write(encoder.encode(text));
-        writtenCount += batch.length;
+        await addProgress(batch.length);
       }
     } finally {
       await writer.close();
@@ -73,6 +72,7 @@ export async function writeCsvFile(
   const { clock, files } = context.platform;
   const { name } = await getLibrary(context, libraryId);
   const path = createTemporaryPath(context, buildExportFileName(name, toDayValue(clock.getTimeMs())));
+  reportProgress(control, 0, 1);
   try {
     await writeRecords(context, libraryId, path, options, control);
     reportProgress(control, 1, 1);

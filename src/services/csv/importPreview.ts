@@ -14,9 +14,9 @@ import type { PickedDocument } from '@/platform/pickers';
 import { readLibrary } from '../access';
 import type { ServiceContext } from '../context';
 import { getLibrarySchema } from '../libraries';
-import { reportProgress, type TaskControl } from '../task';
+import { getPhaseControl, reportProgress, type TaskControl } from '../task';
 import { readCsvFile } from './readCsvFile';
-import { narrowProgress, runSteps } from './runSteps';
+import { runSteps } from './runSteps';
 
 /** A file that has been read, and the user's choices about it. */
 export interface ImportPreview extends HeaderChoice {
@@ -38,10 +38,10 @@ async function buildPreview(
   const detectedHeaderRowIndex = detectHeaderRowIndex(file.rows, fields?.map((field) => field.label) ?? []);
   const headerRowIndex = chosenHeaderRowIndex === undefined ? detectedHeaderRowIndex : chosenHeaderRowIndex;
   const tableSteps = buildTable(file, { headerRowIndex, detectedHeaderRowIndex });
-  const table = await runSteps(context, tableSteps, narrowProgress(control, 0, 0.4));
+  const table = await runSteps(context, tableSteps, getPhaseControl(control, 0, 0.4));
   const columns = fields
     ? matchColumnSettings(table.columns, fields)
-    : await runSteps(context, inferColumnSettings(table.columns), narrowProgress(control, 0.4, 1));
+    : await runSteps(context, inferColumnSettings(table.columns), getPhaseControl(control, 0.4, 1));
   const settings = { columns, skipsDuplicates: true, skipsProblemRows: false };
   return { file, libraryId, headerRowIndex, detectedHeaderRowIndex, table, settings };
 }
@@ -53,8 +53,8 @@ export async function createImportPreview(
   libraryId: string | null,
   control: TaskControl = {},
 ): Promise<ImportPreview> {
-  const file = await readCsvFile(context, document, narrowProgress(control, 0, 0.4));
-  return buildPreview(context, { file, libraryId }, undefined, narrowProgress(control, 0.4, 1));
+  const file = await readCsvFile(context, document, getPhaseControl(control, 0, 0.4));
+  return buildPreview(context, { file, libraryId }, undefined, getPhaseControl(control, 0.4, 1));
 }
 
 /** Returns the preview for another header row, with the default choices for its columns. */

@@ -12,7 +12,7 @@ import { splitIntoBatches } from '@/utils/collections';
 import { commitChange, writeLibrary } from '../access';
 import { generateId, getTimestamp, type ServiceContext } from '../context';
 import { insertLibrary } from '../libraries';
-import { reportProgress, type TaskControl } from '../task';
+import { createProgressCounter, type TaskControl } from '../task';
 
 interface Destination {
   storedLibrary: StoredLibrary;
@@ -32,8 +32,8 @@ async function insertRecords(
   control: TaskControl,
 ): Promise<void> {
   const timestamp = getTimestamp(context);
-  let insertedCount = 0;
-  reportProgress(control, insertedCount, rowIndexes.length);
+  const addProgress = createProgressCounter(context, control, rowIndexes.length);
+  await addProgress(0);
   for (const batch of splitIntoBatches(rowIndexes, RECORD_BATCH_SIZE)) {
     const records = batch.map((rowIndex) => ({
       id: generateId(context),
@@ -43,8 +43,7 @@ async function insertRecords(
       updatedAt: timestamp,
     }));
     await tables.records.save(storedLibrary, records);
-    insertedCount += batch.length;
-    reportProgress(control, insertedCount, rowIndexes.length);
+    await addProgress(batch.length);
   }
 }
 

@@ -8,9 +8,9 @@ import type { PickedDocument } from '@/platform/pickers';
 import { formatFileSize } from '@/utils/phrases';
 
 import type { ServiceContext } from '../context';
-import { reportProgress, type TaskControl } from '../task';
+import { getPhaseControl, reportProgress, type TaskControl } from '../task';
 import { createTemporaryPath } from '../temporaryFiles';
-import { narrowProgress, runSteps } from './runSteps';
+import { runSteps } from './runSteps';
 
 const DECODED_CHUNK_BYTE_COUNT = 65_536;
 
@@ -64,10 +64,10 @@ export async function readCsvFile(
   assertWithinSizeLimit(document.byteCount);
   reportProgress(control, 0, 1);
   const bytes = await readDocument(context, document);
-  const text = await runSteps(context, decodeUtf8(bytes), narrowProgress(control, 0, 0.5));
+  const text = await runSteps(context, decodeUtf8(bytes), getPhaseControl(control, 0, 0.5));
   const hasByteOrderMark = text.startsWith(BYTE_ORDER_MARK);
   const steps = parseCsvRows(hasByteOrderMark ? text.slice(1) : text);
-  const rows = await runSteps(context, steps, narrowProgress(control, 0.5, 1));
+  const rows = await runSteps(context, steps, getPhaseControl(control, 0.5, 1));
   if (!rows.some(({ cells }) => cells.some((cell) => cell.trim() !== ''))) {
     throw new UserFacingError(
       'It is empty. Choose a file that has a row of headers and a row for each entry.',

@@ -1,30 +1,22 @@
 import type { Steps } from '@/domain/csv/steps';
+import { createTimeSlicer } from '@/platform/timeSlicer';
 
 import type { ServiceContext } from '../context';
 import { reportProgress, type TaskControl } from '../task';
 
-const SLICE_DURATION_MS = 40;
-
-/** Runs `steps` to the end in slices, between which the interface renders and the task can be cancelled. */
+/** Runs `steps` to the end. Between two steps the interface can render and the task can be cancelled. */
 export async function runSteps<Result>(
-  { platform: { clock } }: ServiceContext,
+  { platform }: ServiceContext,
   steps: Steps<Result>,
   control: TaskControl,
 ): Promise<Result> {
+  const yieldIfDue = createTimeSlicer(platform.clock);
   let fraction = 0;
   for (;;) {
     reportProgress(control, fraction, 1);
-    const sliceEndMs = clock.getMonotonicTimeMs() + SLICE_DURATION_MS;
-    do {
-      const step = steps.next();
-      if (step.done) return step.value;
-      fraction = step.value ?? fraction;
-    } while (clock.getMonotonicTimeMs() < sliceEndMs);
-    await clock.yieldToEventLoop();
+    const step = steps.next();
+    if (step.done) return step.value;
+    fraction = step.value ?? fraction;
+    await yieldIfDue();
   }
-}
-
-/** Returns a control whose progress fills the part of `control` from `start` to `end`. */
-export function narrowProgress(control: TaskControl, start: number, end: number): TaskControl {
-  return { ...control, onProgress: (fraction) => control.onProgress?.(start + fraction * (end - start)) };
 }
