@@ -1,6 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getControl, openLibrary, openPreview, pressControls, setFault, unlockDemoLibrary } from '../support/preview';
+import {
+  getControl,
+  openLibrary,
+  openPreview,
+  pressControls,
+  setFault,
+  unlockDemoLibrary,
+} from '../support/preview';
 import { test } from '../support/tour';
 
 const FUEL_CSV = `Date,Litres,Station,Full tank,Receipt no.

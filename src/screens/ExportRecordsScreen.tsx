@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -70,8 +71,8 @@ export function ExportRecordsScreen({ navigation }: ScreenProps<'ExportRecords'>
   const scope = usesFilter ? currentFilter : null;
   const options = { query: scope?.query, includesSecrets };
   const rowCount = scope?.recordCount ?? recordCount;
-  const columnCount = listExportedFields(fields, includesSecrets).length;
-  const isDisabled = rowCount === 0 || columnCount === 0;
+  const columnLabels = listExportedFields(fields, includesSecrets).map(({ label }) => label);
+  const isDisabled = rowCount === 0 || columnLabels.length === 0;
   const secretLabels = fields.filter(isSecretField).map(({ label }) => label);
 
   return (
@@ -102,8 +103,14 @@ export function ExportRecordsScreen({ navigation }: ScreenProps<'ExportRecords'>
         <SummaryCard
           tile={<LibraryTile icon={library.icon} />}
           title={library.name}
-          subtitle={`${formatCount(rowCount, 'row')} · ${formatCount(columnCount, 'column')}`}
-        />
+          subtitle={`${formatCount(rowCount, 'row')} · ${formatCount(columnLabels.length, 'column')}`}
+        >
+          {columnLabels.length > 0 && (
+            <AppText variant="secondary" color="onSurfaceVariant">
+              {formatList(columnLabels)}
+            </AppText>
+          )}
+        </SummaryCard>
         <RowGroup title="Entries">
           <RadioRow
             label="Whole library"

@@ -36,7 +36,7 @@ export function ImportLibraryScreen({ navigation }: ScreenProps<'ImportLibrary'>
       <ImportView
         csvImport={csvImport}
         fields={null}
-        introduction="Choose a CSV file from a spreadsheet or another app. Each column becomes a field of the right type, and you check it all first."
+        introduction="Choose a CSV file from a spreadsheet or another app. Its columns become fields, and you check them first."
         nameInput={
           <TextField
             label="Library name"

@@ -4,7 +4,13 @@ import { DEFAULT_VIEW_STATE } from '@/domain/viewState';
 import { saveViewState } from '@/services/viewStates';
 
 import type { FakePlatform } from '../fakes/fakePlatform';
-import { doubleTapControl, launchApp, openLibrary, openLibrarySettings, pressControl } from '../support/appDriver';
+import {
+  doubleTapControl,
+  launchApp,
+  openLibrary,
+  openLibrarySettings,
+  pressControl,
+} from '../support/appDriver';
 import { createTestContext, createTestLibrary } from '../support/builders';
 
 /** Opens the export of two records, of which the stored filter matches "Bank". */
@@ -33,7 +39,12 @@ test('a double tap on Share sends the whole library once, without secrets', asyn
   await doubleTapControl('Share');
 
   expect(listSentFiles(platform)).toEqual([
-    { name: 'Items 2026-03-15.csv', mimeType: 'text/csv', destination: 'shareSheet', text: '\ufeffName\r\nBank\r\nMail\r\n' },
+    {
+      name: 'Items 2026-03-15.csv',
+      mimeType: 'text/csv',
+      destination: 'shareSheet',
+      text: '\ufeffName\r\nBank\r\nMail\r\n',
+    },
   ]);
 });
 
@@ -44,7 +55,9 @@ test('the current filter is saved to a directory with its secrets on request', a
 
   await pressControl('Save to a folder');
 
-  expect(listSentFiles(platform)).toMatchObject([{ destination: 'directory', text: '\ufeffName,Code\r\nBank,1234\r\n' }]);
+  expect(listSentFiles(platform)).toMatchObject([
+    { destination: 'directory', text: '\ufeffName,Code\r\nBank,1234\r\n' },
+  ]);
 });
 
 test('a full disk displays an error', async () => {

@@ -128,7 +128,9 @@ test('a relock during an import rolls it back', async () => {
   const { context } = await previewExistingLibrary('Name\nBox', { password: 'abcd' });
   let resumeInsert = () => {};
   context.platform.faults.intercept(({ description }) =>
-    description.includes('INSERT INTO records') ? new Promise((resolve) => (resumeInsert = resolve)) : undefined,
+    description.includes('INSERT INTO records')
+      ? new Promise((resolve) => (resumeInsert = resolve))
+      : undefined,
   );
   await pressControl('Import 1 entry');
 

@@ -12,11 +12,18 @@ interface ImportChoices extends Partial<Omit<ImportSettings, 'columns'>> {
 }
 
 export function previewCsv(context: TestContext, contents: string | Bytes, libraryId: string | null = null) {
-  return createImportPreview(context, context.platform.documentPicker.setDocument('items.csv', contents), libraryId);
+  return createImportPreview(
+    context,
+    context.platform.documentPicker.setDocument('items.csv', contents),
+    libraryId,
+  );
 }
 
 export function planCsv(context: TestContext, preview: ImportPreview, choices: ImportChoices = {}) {
-  const columns = preview.settings.columns.map((setting) => ({ ...setting, ...choices.columns?.[setting.column.label] }));
+  const columns = preview.settings.columns.map((setting) => ({
+    ...setting,
+    ...choices.columns?.[setting.column.label],
+  }));
   return planImport(context, { ...preview, settings: { ...preview.settings, ...choices, columns } });
 }
 
@@ -39,13 +46,22 @@ export async function importCsv(contents: string | Bytes, choices?: ImportChoice
   };
 }
 
-export async function importCsvInto(context: TestContext, libraryId: string, contents: string | Bytes, choices?: ImportChoices) {
+export async function importCsvInto(
+  context: TestContext,
+  libraryId: string,
+  contents: string | Bytes,
+  choices?: ImportChoices,
+) {
   const plan = await planCsv(context, await previewCsv(context, contents, libraryId), choices);
   await importRecords(context, libraryId, plan);
   return { plan, records: await listImportedValues(context, libraryId) };
 }
 
-export async function exportCsv(context: TestContext, libraryId: string, options: Partial<ExportOptions> = {}) {
+export async function exportCsv(
+  context: TestContext,
+  libraryId: string,
+  options: Partial<ExportOptions> = {},
+) {
   const path = await writeCsvFile(context, libraryId, { includesSecrets: false, ...options });
   return Buffer.from(await context.platform.files.read(path)).toString();
 }

@@ -52,11 +52,11 @@ export function ColumnList({ settings, plannedColumns, fields, onChange }: Colum
         <Notice
           tone="warning"
           title={`${includedCount} columns are ticked`}
-          message={`Choose up to ${MAX_FIELD_COUNT} to keep.`}
+          message={`A library holds up to ${MAX_FIELD_COUNT} fields. Choose which to keep.`}
         >
           <Button
             label={`Keep the first ${MAX_FIELD_COUNT}`}
-            variant="secondary"
+            variant="text"
             isCompact
             onPress={() => onChange(keepFirstColumns(settings))}
             style={styles.noticeButton}
@@ -98,5 +98,5 @@ export function ColumnList({ settings, plannedColumns, fields, onChange }: Colum
 }
 
 const styles = StyleSheet.create({
-  noticeButton: { alignSelf: 'flex-start', marginTop: SPACING.xs },
+  noticeButton: { alignSelf: 'flex-start', marginStart: -SPACING.sm, marginBottom: -SPACING.sm },
 });

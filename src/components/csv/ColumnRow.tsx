@@ -85,11 +85,6 @@ export function ColumnRow(props: ColumnRowProps): ReactElement {
             value={convention ?? null}
             onChange={onAnswer}
           />
-          {isNewField && convention === undefined && (
-            <AppText variant="caption" color="onSurfaceVariant">
-              Until you choose, this column stays text.
-            </AppText>
-          )}
         </View>
       )}
       {plannedColumn?.hasMisfit && (

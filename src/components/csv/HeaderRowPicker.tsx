@@ -42,7 +42,7 @@ export function HeaderRowPicker({ preview, onChange }: HeaderRowPickerProps): Re
         />
       </RowGroup>
       <OptionSheet
-        title="Which row names the columns?"
+        title="Header row"
         options={options}
         value={preview.headerRowIndex}
         isVisible={isSheetVisible}

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import type { ImportPlan } from '@/domain/csv/importPlan';
 import type { ImportSettings } from '@/domain/csv/importSettings';
 import type { ImportPlanState } from '@/hooks/useImportPlan';
-import { formatCount, formatEntryCount } from '@/utils/phrases';
+import { formatCount, formatEntryCount, formatList } from '@/utils/phrases';
 
 import { ProblemSheet } from './ProblemSheet';
 
@@ -16,6 +16,8 @@ interface ImportFooterProps {
   onSettingsChange: (changes: Partial<ImportSettings>) => void;
   onImport: (plan: ImportPlan) => void;
 }
+
+const MAX_NAMED_COLUMN_COUNT = 2;
 
 /** True for a file without values, whose headers can still become a new library's fields. */
 function createsEmptyLibrary({ columns }: ImportPlan): boolean {
@@ -61,15 +63,26 @@ export function ImportFooter(props: ImportFooterProps): ReactElement {
       }}
     />
   );
-  if (plan.problemCount === 0) return importButton;
+  const unansweredLabels = plan.columns
+    .filter(({ isUnanswered }) => isUnanswered)
+    .map(({ column }) => column.label);
   return (
     <>
-      <Button
-        label={`Review ${formatCount(plan.problemCount, 'problem')}`}
-        icon="warning-amber"
-        isBusy={isPlanning || isImporting}
-        onPress={() => setIsSheetVisible(true)}
-      />
+      {unansweredLabels.length > 0 && (
+        <AppText variant="caption" color="onSurfaceVariant" align="center" numberOfLines={2}>
+          {`${formatList(unansweredLabels, MAX_NAMED_COLUMN_COUNT)} will stay text unless you answer.`}
+        </AppText>
+      )}
+      {plan.problemCount === 0 ? (
+        importButton
+      ) : (
+        <Button
+          label={`Review ${formatCount(plan.problemCount, 'problem')}`}
+          icon="warning-amber"
+          isBusy={isPlanning || isImporting}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      )}
       <ProblemSheet
         plan={plan}
         skipsProblemRows={settings.skipsProblemRows}

@@ -117,7 +117,7 @@ function getBlockingMessage(columns: readonly PlannedColumn[], target: ImportTar
     return target ? 'Choose a field for at least one column.' : 'Tick at least one column.';
   if (columns.length > MAX_FIELD_COUNT) {
     const excess = formatCount(columns.length - MAX_FIELD_COUNT, 'more column');
-    return `A library holds up to ${MAX_FIELD_COUNT} fields. Untick ${excess}.`;
+    return `Untick ${excess} to fit ${MAX_FIELD_COUNT} fields.`;
   }
   if (!target) return null;
   const missingLabels = listImportableFields(target.fields)

@@ -61,8 +61,8 @@ function describeReading(text: string, convention: Convention): string {
     return day === null ? text : dayjs(toLocalDate(day)).format('D MMMM');
   }
   const value = parseNumber(text, format) ?? 0;
-  // The fraction is described without a separator, since separators are what is in doubt.
-  return text.includes(convention) ? `About ${Math.round(value)}` : String(value);
+  // A fraction is described without a separator, since separators are what is in doubt.
+  return Number.isInteger(value) ? String(value) : `Between ${Math.floor(value)} and ${Math.ceil(value)}`;
 }
 
 export function buildQuestion({ exampleText, conventions }: Ambiguity): Question {

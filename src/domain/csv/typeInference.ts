@@ -54,9 +54,10 @@ function* inferDateType(column: CsvColumn): Steps<FieldType | null> {
 function* isNumberColumn(column: CsvColumn): Steps<boolean> {
   if (column.isMarkedAsText || hasHeaderHint(column.header, 'code')) return false;
   return (
-    (yield* fitsType(column, 'number')) &&
+    fitsFirstCell(column, { type: 'number', options: [] }) &&
     !(yield* isNamedPhoneColumn(column)) &&
-    !(yield* hasText(column, (text) => IDENTIFIER_PATTERN.test(text)))
+    !(yield* hasText(column, (text) => IDENTIFIER_PATTERN.test(text))) &&
+    (yield* fitsType(column, 'number'))
   );
 }
 

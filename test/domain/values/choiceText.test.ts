@@ -18,6 +18,9 @@ test('accepts one option whose separator is not escaped', () => {
   expect(parseChoiceList('Salt; pepper', OPTIONS)).toEqual(['Salt; pepper']);
 });
 
-test.each([[['Red', 'Blue']], [['Red, Blue']], [OPTIONS]])('parses the joined list %j back unchanged', (choices) => {
-  expect(parseChoiceList(joinChoiceList(choices), OPTIONS)).toEqual(choices);
-});
+test.each([[['Red', 'Blue']], [['Red, Blue']], [OPTIONS]])(
+  'parses the joined list %j back unchanged',
+  (choices) => {
+    expect(parseChoiceList(joinChoiceList(choices), OPTIONS)).toEqual(choices);
+  },
+);

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { detectDecimalSeparator, exceedsNumberPrecision, formatNumber, formatPlainNumber, parseNumber } from '@/domain/values/numberText';
+import {
+  detectDecimalSeparator,
+  exceedsNumberPrecision,
+  formatNumber,
+  formatPlainNumber,
+  parseNumber,
+} from '@/domain/values/numberText';
 
 import { ENGLISH, GERMAN, SWEDISH } from '../../fakes/locales';
 import { getPropertyOptions } from '../../support/propertyOptions';
@@ -38,9 +44,12 @@ test('accepts a no-break space as grouping', () => {
   expect(parseNumber('1\u00a0234,5', SWEDISH)).toBe(1234.5);
 });
 
-test.each(['', 'abc', '1,23,4', '1.2.3', '12 34', '12E5', '0x10', 'Infinity', '1e+999', '5 kg', '(2019)'])('rejects "%s"', (text) => {
-  expect(parseNumber(text, ENGLISH)).toBeNull();
-});
+test.each(['', 'abc', '1,23,4', '1.2.3', '12 34', '12E5', '0x10', 'Infinity', '1e+999', '5 kg', '(2019)'])(
+  'rejects "%s"',
+  (text) => {
+    expect(parseNumber(text, ENGLISH)).toBeNull();
+  },
+);
 
 test('rejects digits that a float would alter', () => {
   expect(parseNumber('12345678901234567891', ENGLISH)).toBeNull();

@@ -1,8 +1,8 @@
 import { LibraryLockedError } from '@/domain/errors';
 import { sendCsvFile, writeCsvFile } from '@/services/csv/exportRecords';
 
-import { DISK_FULL_ERROR } from '../../fakes/faultInjector';
 import { createFakePlatform } from '../../fakes/fakePlatform';
+import { DISK_FULL_ERROR } from '../../fakes/faultInjector';
 import { GERMAN } from '../../fakes/locales';
 import { ALL_TYPE_FIELDS, ALL_TYPE_VALUES } from '../../support/allFieldTypes';
 import { createTestContext, createTestLibrary } from '../../support/builders';
@@ -56,8 +56,15 @@ test('writes 1.234 so that a new library reads it without a question', async () 
 
 test('exports the records of a query in its order', async () => {
   const context = await createTestContext();
-  const library = await createTestLibrary(context, { records: [{ Name: 'Pear' }, { Name: 'Fig' }, { Name: 'Peach' }] });
-  const query = { filters: [], searchText: 'pea', sortFieldId: library.getField('Name').id, sortDir: 'asc' as const };
+  const library = await createTestLibrary(context, {
+    records: [{ Name: 'Pear' }, { Name: 'Fig' }, { Name: 'Peach' }],
+  });
+  const query = {
+    filters: [],
+    searchText: 'pea',
+    sortFieldId: library.getField('Name').id,
+    sortDir: 'asc' as const,
+  };
 
   expect(listLines(await exportCsv(context, library.id, { query }))).toEqual(['Name', 'Peach', 'Pear']);
 });

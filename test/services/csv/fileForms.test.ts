@@ -16,7 +16,9 @@ function replaceDates(firstDate: string, secondDate: string) {
 }
 
 async function getRefusal(contents: Parameters<typeof previewCsv>[1]) {
-  const error: unknown = await previewCsv(await createTestContext(), contents).catch((reason: unknown) => reason);
+  const error: unknown = await previewCsv(await createTestContext(), contents).catch(
+    (reason: unknown) => reason,
+  );
   expect(error).toBeInstanceOf(UserFacingError);
   return (error as Error).message;
 }
@@ -36,7 +38,8 @@ test.each(
     'empty rows': `\n${CLEAN_LINES.join('\n\n,,\n  \n')}\n\n`,
     'trailing separators': CLEAN_LINES.map((line) => `${line},,`).join('\n'),
     'trailing separators on data rows only': CLEAN_CSV.replace('slow"', 'slow",,'),
-    'spaces around cells': ' Date , Weight , Note \n 2026-03-14 , 1080.5 , "Tired, slow" \n2026-03-15 , 93.25, ',
+    'spaces around cells':
+      ' Date , Weight , Note \n 2026-03-14 , 1080.5 , "Tired, slow" \n2026-03-15 , 93.25, ',
     'a short row': CLEAN_CSV.slice(0, -1),
     'decimal commas': 'Log, 2026\nDate;Weight;Note\n2026-03-14;1.080,5;Tired, slow\n2026-03-15;93,25;',
     'thousands separators': CLEAN_CSV.replace('1080.5', '"1,080.5"'),
@@ -145,7 +148,9 @@ describe('refusals', () => {
   });
 
   test('names the line of a quote that is never closed', async () => {
-    expect(await getRefusal('Name,Note\nA,"one\ntwo"\nB,"open\nC,x')).toContain('Line 4 has a quotation mark');
+    expect(await getRefusal('Name,Note\nA,"one\ntwo"\nB,"open\nC,x')).toContain(
+      'Line 4 has a quotation mark',
+    );
   });
 
   test('names the column limit', async () => {
@@ -167,14 +172,19 @@ describe('refusals', () => {
     const context = await createTestContext();
     const document = context.platform.documentPicker.setDocument('big.csv', new Uint8Array(100_000_001));
 
-    await expect(createImportPreview(context, { ...document, byteCount: null }, null)).rejects.toThrow('100 MB');
+    await expect(createImportPreview(context, { ...document, byteCount: null }, null)).rejects.toThrow(
+      '100 MB',
+    );
   });
 });
 
-test.each(['Name,Password\nBank,hunter2', 'Name\n"open'])('deletes the copy of %j after reading it', async (csv) => {
-  const context = await createTestContext();
+test.each(['Name,Password\nBank,hunter2', 'Name\n"open'])(
+  'deletes the copy of %j after reading it',
+  async (csv) => {
+    const context = await createTestContext();
 
-  await Promise.allSettled([previewCsv(context, csv)]);
+    await Promise.allSettled([previewCsv(context, csv)]);
 
-  expect(context.platform.files.contents.size).toBe(0);
-});
+    expect(context.platform.files.contents.size).toBe(0);
+  },
+);

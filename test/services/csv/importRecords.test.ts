@@ -20,7 +20,10 @@ async function createLibraryWith(options: Parameters<typeof createTestLibrary>[1
 /** Returns a control that cancels its task once part of the work is done. */
 function createCancellingControl() {
   const controller = new AbortController();
-  return { signal: controller.signal, onProgress: (fraction: number) => void (fraction > 0 && controller.abort()) };
+  return {
+    signal: controller.signal,
+    onProgress: (fraction: number) => void (fraction > 0 && controller.abort()),
+  };
 }
 
 describe('a new library', () => {
@@ -54,7 +57,9 @@ describe('a new library', () => {
     const context = await createTestContext();
     const plan = await planCsv(context, await previewCsv(context, LARGE_CSV));
 
-    await expect(importLibrary(context, 'Items', plan, createCancellingControl())).rejects.toThrow(TaskCancelledError);
+    await expect(importLibrary(context, 'Items', plan, createCancellingControl())).rejects.toThrow(
+      TaskCancelledError,
+    );
     expect(await listLibraries(context)).toEqual([]);
   });
 });
@@ -86,7 +91,9 @@ describe('problems', () => {
   test('lists a value over the length limit', async () => {
     const { plan } = await importCsv(`Name,Note\nBox,${'x'.repeat(100_001)}`);
 
-    expect(plan.problems).toMatchObject([{ lineNumber: 2, message: 'Note has more than 100,000 characters' }]);
+    expect(plan.problems).toMatchObject([
+      { lineNumber: 2, message: 'Note has more than 100,000 characters' },
+    ]);
   });
 
   test('does not quote a secret', async () => {
@@ -102,7 +109,9 @@ describe('problems', () => {
   });
 
   test('lists and skips a row without a required value', async () => {
-    const { context, library } = await createLibraryWith({ fields: { Name: { required: true }, Size: 'number' } });
+    const { context, library } = await createLibraryWith({
+      fields: { Name: { required: true }, Size: 'number' },
+    });
 
     const { plan, records } = await importCsvInto(context, library.id, 'Name,Size\n,3\nBox,4');
 
@@ -123,7 +132,11 @@ describe('an existing library', () => {
   test('moves a field from its matched column to the chosen one', async () => {
     const { context, library } = await createLibraryWith({});
     const preview = await previewCsv(context, 'Name,Title\nignored,Emma', library.id);
-    const columns = setColumnField(preview.settings.columns, preview.table.columns[1]!, library.getField('Name'));
+    const columns = setColumnField(
+      preview.settings.columns,
+      preview.table.columns[1]!,
+      library.getField('Name'),
+    );
 
     const plan = await planImport(context, { ...preview, settings: { ...preview.settings, columns } });
 
@@ -131,7 +144,9 @@ describe('an existing library', () => {
   });
 
   test('blocks the import while a required field has no column', async () => {
-    const { context, library } = await createLibraryWith({ fields: { Name: { required: true }, Size: 'number' } });
+    const { context, library } = await createLibraryWith({
+      fields: { Name: { required: true }, Size: 'number' },
+    });
 
     await expect(importCsvInto(context, library.id, 'Size\n3')).rejects.toThrow('Choose a column for Name');
   });
@@ -151,7 +166,9 @@ describe('an existing library', () => {
       records: [{ Name: 'Box', Size: 3 }],
     });
 
-    const { records } = await importCsvInto(context, library.id, 'Name,Size\nBox,3.0\nBox,4', { skipsDuplicates });
+    const { records } = await importCsvInto(context, library.id, 'Name,Size\nBox,3.0\nBox,4', {
+      skipsDuplicates,
+    });
 
     expect(records).toHaveLength(expectedCount);
   });
@@ -168,9 +185,12 @@ describe('an existing library', () => {
   test('is unchanged when a later batch fails', async () => {
     const { context, library } = await createLibraryWith({ records: [{ Name: 'Kept' }] });
     const plan = await planCsv(context, await previewCsv(context, LARGE_CSV, library.id));
-    const failNextInsert = (fraction: number) => fraction > 0 && context.platform.faults.failMatching(/INSERT INTO records/);
+    const failNextInsert = (fraction: number) =>
+      fraction > 0 && context.platform.faults.failMatching(/INSERT INTO records/);
 
-    await expect(importRecords(context, library.id, plan, { onProgress: failNextInsert })).rejects.toBe(DISK_FULL_ERROR);
+    await expect(importRecords(context, library.id, plan, { onProgress: failNextInsert })).rejects.toBe(
+      DISK_FULL_ERROR,
+    );
     expect(await listImportedValues(context, library.id)).toEqual([{ Name: 'Kept' }]);
   });
 
@@ -202,7 +222,9 @@ test('stops reading a file when the task is cancelled', async () => {
   const context = await createTestContext();
   const document = context.platform.documentPicker.setDocument('items.csv', LARGE_CSV);
 
-  await expect(createImportPreview(context, document, null, createCancellingControl())).rejects.toThrow(TaskCancelledError);
+  await expect(createImportPreview(context, document, null, createCancellingControl())).rejects.toThrow(
+    TaskCancelledError,
+  );
 });
 
 test('yields to the event loop while a slow device reads a file', async () => {

@@ -10,7 +10,16 @@ import { createTestContext, createTestLibrary, listRecords, type TestContext } f
 import { exportCsv, planCsv, previewCsv } from '../../support/csvFiles';
 import { getPropertyOptions } from '../../support/propertyOptions';
 
-const INSERTIONS = ['', ...'",;\t|\n\r\0\ufeff \'=\\', 'sep=;\n', '__proto__', '1e+999', '31/02/', ','.repeat(60), 'x'.repeat(50)];
+const INSERTIONS = [
+  '',
+  ...'",;\t|\n\r\0\ufeff \'=\\',
+  'sep=;\n',
+  '__proto__',
+  '1e+999',
+  '31/02/',
+  ','.repeat(60),
+  'x'.repeat(50),
+];
 
 const mutationArbitrary = fc.record({
   position: fc.nat(),
@@ -22,7 +31,9 @@ const mutationArbitrary = fc.record({
 });
 
 function listDatabaseContents(context: TestContext) {
-  return listLibraries(context).then((summaries) => Promise.all(summaries.map(({ library }) => listRecords(context, library.id))));
+  return listLibraries(context).then((summaries) =>
+    Promise.all(summaries.map(({ library }) => listRecords(context, library.id))),
+  );
 }
 
 async function importMutatedFile(context: TestContext, bytes: number[], libraryId: string | null) {
@@ -32,33 +43,38 @@ async function importMutatedFile(context: TestContext, bytes: number[], libraryI
   return getLibrarySchema(context, libraryId);
 }
 
-test.each(['a new', 'an existing'])('a mutated file for %s library gives valid records, or a refusal that changes nothing', async (target) => {
-  await fc.assert(
-    fc.asyncProperty(fc.array(mutationArbitrary, { minLength: 1, maxLength: 5 }), async (mutations) => {
-      const context = await createTestContext();
-      const source = await createTestLibrary(context, {
-        fields: ALL_TYPE_FIELDS,
-        records: [ALL_TYPE_VALUES, ALL_TYPE_VALUES, { Name: 'Short' }],
-      });
-      const bytes = [...Buffer.from(await exportCsv(context, source.id, { includesSecrets: true }))];
-      for (const { position, deletedCount, insertedBytes } of mutations) {
-        bytes.splice(position % (bytes.length + 1), deletedCount, ...insertedBytes);
-      }
-      const previousContents = await listDatabaseContents(context);
+test.each(['a new', 'an existing'])(
+  'a mutated file for %s library gives valid records, or a refusal that changes nothing',
+  async (target) => {
+    await fc.assert(
+      fc.asyncProperty(fc.array(mutationArbitrary, { minLength: 1, maxLength: 5 }), async (mutations) => {
+        const context = await createTestContext();
+        const source = await createTestLibrary(context, {
+          fields: ALL_TYPE_FIELDS,
+          records: [ALL_TYPE_VALUES, ALL_TYPE_VALUES, { Name: 'Short' }],
+        });
+        const bytes = [...Buffer.from(await exportCsv(context, source.id, { includesSecrets: true }))];
+        for (const { position, deletedCount, insertedBytes } of mutations) {
+          bytes.splice(position % (bytes.length + 1), deletedCount, ...insertedBytes);
+        }
+        const previousContents = await listDatabaseContents(context);
 
-      const [result] = await Promise.allSettled([importMutatedFile(context, bytes, target === 'a new' ? null : source.id)]);
+        const [result] = await Promise.allSettled([
+          importMutatedFile(context, bytes, target === 'a new' ? null : source.id),
+        ]);
 
-      if (result.status === 'rejected') {
-        expect(result.reason).toBeInstanceOf(UserFacingError);
-        expect(await listDatabaseContents(context)).toEqual(previousContents);
-      } else {
-        const { library, fields } = result.value;
-        const invalidFields = (await listRecords(context, library.id)).flatMap(({ values }) =>
-          fields.filter((field) => field.id in values && !isValidValue(field, values[field.id])),
-        );
-        expect(invalidFields).toEqual([]);
-      }
-    }),
-    getPropertyOptions(100),
-  );
-});
+        if (result.status === 'rejected') {
+          expect(result.reason).toBeInstanceOf(UserFacingError);
+          expect(await listDatabaseContents(context)).toEqual(previousContents);
+        } else {
+          const { library, fields } = result.value;
+          const invalidFields = (await listRecords(context, library.id)).flatMap(({ values }) =>
+            fields.filter((field) => field.id in values && !isValidValue(field, values[field.id])),
+          );
+          expect(invalidFields).toEqual([]);
+        }
+      }),
+      getPropertyOptions(100),
+    );
+  },
+);

@@ -44,7 +44,12 @@ const libraryArbitrary = fc
       .filter((record) => Object.keys(record).length > 0);
     return fc.record({
       fields: fc.constant(
-        Object.fromEntries(fields.map((field) => [field.label, { ...field, options: isChoiceField(field) ? field.options : [] }])),
+        Object.fromEntries(
+          fields.map((field) => [
+            field.label,
+            { ...field, options: isChoiceField(field) ? field.options : [] },
+          ]),
+        ),
       ),
       records: fc.array(values, { maxLength: 6 }),
     });
@@ -52,16 +57,20 @@ const libraryArbitrary = fc
 
 test('importing an export into the same fields gives the same values', async () => {
   await fc.assert(
-    fc.asyncProperty(libraryArbitrary, fc.constantFrom(ENGLISH, AMERICAN, GERMAN, SWEDISH), async (options, locale) => {
-      const context = await createTestContext(createFakePlatform(locale));
-      const source = await createTestLibrary(context, options);
-      const destination = await createTestLibrary(context, { fields: options.fields });
-      const csv = await exportCsv(context, source.id, { includesSecrets: true });
+    fc.asyncProperty(
+      libraryArbitrary,
+      fc.constantFrom(ENGLISH, AMERICAN, GERMAN, SWEDISH),
+      async (options, locale) => {
+        const context = await createTestContext(createFakePlatform(locale));
+        const source = await createTestLibrary(context, options);
+        const destination = await createTestLibrary(context, { fields: options.fields });
+        const csv = await exportCsv(context, source.id, { includesSecrets: true });
 
-      const { records } = await importCsvInto(context, destination.id, csv);
+        const { records } = await importCsvInto(context, destination.id, csv);
 
-      expect(records).toEqual(options.records);
-    }),
+        expect(records).toEqual(options.records);
+      },
+    ),
     getPropertyOptions(150),
   );
 });

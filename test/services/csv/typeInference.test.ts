@@ -104,7 +104,10 @@ describe('ambiguous columns', () => {
   });
 
   test.each(['03/04/2026', '1,234', '1.234'])('keeps %s as text until the user answers', async (cell) => {
-    expect(await importColumn('Value', [cell, cell, cell])).toMatchObject({ type: 'text', values: [cell, cell, cell] });
+    expect(await importColumn('Value', [cell, cell, cell])).toMatchObject({
+      type: 'text',
+      values: [cell, cell, cell],
+    });
   });
 
   test.each([
@@ -120,7 +123,7 @@ describe('ambiguous columns', () => {
 
   test.each([
     ['03/04/2026', ['3 April', '4 March']],
-    ['12,345', ['12345', 'About 12']],
+    ['12,345', ['12345', 'Between 12 and 13']],
   ])('offers both readings of %s', async (cell, expectedLabels) => {
     const { plan } = await importColumn('Value', [cell]);
 
