@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import type { Field } from '@/types/field';
 import type { FieldValue, RecordKey } from '@/types/record';
 import type { SortDirection } from '@/types/viewState';
+import { forEachInSlices } from '@/utils/collections';
 import { formatCount } from '@/utils/phrases';
 
 import { isChoiceField, isDateField } from './fieldTypes';
@@ -35,15 +36,16 @@ function formatGroupTitle(field: Field, groupValue: GroupValue): string {
  * Splits `keys` into groups, keeping their order within each. A multi-choice record is in each of its options'
  * groups, and records without a value form the last group.
  */
-export function groupRecordKeys(
+export async function groupRecordKeys(
   keys: readonly RecordKey[],
   valuesByKey: ReadonlyMap<RecordKey, FieldValue | null>,
   field: Field,
   direction: SortDirection,
-): RecordGroup[] {
+  yieldIfDue: () => Promise<void>,
+): Promise<RecordGroup[]> {
   const keysByValue = new Map<GroupValue, RecordKey[]>();
   const emptyKeys: RecordKey[] = [];
-  for (const key of keys) {
+  await forEachInSlices(keys, yieldIfDue, (key) => {
     const groupValues = listGroupValues(field, valuesByKey.get(key) ?? null);
     if (groupValues.length === 0) emptyKeys.push(key);
     for (const groupValue of groupValues) {
@@ -51,7 +53,7 @@ export function groupRecordKeys(
       if (groupKeys) groupKeys.push(key);
       else keysByValue.set(groupValue, [key]);
     }
-  }
+  });
 
   // Months, single digits and booleans all ascend in the default string order.
   const orderedValues = isChoiceField(field) ? [...field.options] : [...keysByValue.keys()].sort();

@@ -1,8 +1,10 @@
 import { findField } from '@/domain/fieldValues';
 import { groupRecordKeys, type RecordGroup } from '@/domain/recordGroups';
 import { getDefaultDirection } from '@/domain/viewState';
-import type { RecordKey } from '@/types/record';
+import { createTimeSlicer } from '@/platform/timeSlicer';
+import type { FieldValue, RecordKey } from '@/types/record';
 import type { RecordQuery } from '@/types/viewState';
+import { forEachInSlices } from '@/utils/collections';
 
 import { readLibrary } from './access';
 import type { ServiceContext } from './context';
@@ -32,8 +34,12 @@ export function queryRecords(
     const { keys: columnKeys, columns } = await tables.recordQueries.listColumns(storedLibrary, query, [
       groupField,
     ]);
-    const valuesByKey = new Map(columnKeys.map((key, index) => [key, columns[0]?.[index] ?? null]));
+    const yieldIfDue = createTimeSlicer(context.platform.clock);
+    const valuesByKey = new Map<RecordKey, FieldValue | null>();
+    await forEachInSlices(columnKeys, yieldIfDue, (key, index) =>
+      valuesByKey.set(key, columns[0]?.[index] ?? null),
+    );
     const direction = query.sortFieldId === groupField.id ? query.sortDir : getDefaultDirection(groupField);
-    return { keys, groups: groupRecordKeys(keys, valuesByKey, groupField, direction) };
+    return { keys, groups: await groupRecordKeys(keys, valuesByKey, groupField, direction, yieldIfDue) };
   });
 }
