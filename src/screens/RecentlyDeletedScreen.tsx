@@ -22,7 +22,7 @@ import { useLibraryQuery } from '@/hooks/useServiceQuery';
 import { listDeletedRecordKeys } from '@/services/deletedRecords';
 import type { DisplayRecord } from '@/types/record';
 
-const RETENTION_TEXT = `Deleted entries stay here for ${DELETED_RECORD_RETENTION_DAYS} days, with their photos.`;
+const RETENTION_TEXT = `Deleted entries stay here for ${DELETED_RECORD_RETENTION_DAYS} days.`;
 
 export function RecentlyDeletedScreen(): ReactElement {
   const { library, fields } = useLibrary();

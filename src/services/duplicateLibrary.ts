@@ -83,7 +83,7 @@ export function duplicateLibrary(
     const copy = await insertLibrary(context, tables, definition);
     const fieldMap: FieldMap = new Map(original.fields.map((field, index) => [field.id, copy.fields[index]]));
     if (includesRecords) {
-      await visitRecordBatches(tables, original, control, async (records) => {
+      await visitRecordBatches(context, tables, original, control, async (records) => {
         const mappedRecords = records
           .filter((record) => record.deletedAt === null)
           .map((record) => ({ ...record, values: mapValues(record.values, fieldMap) }));

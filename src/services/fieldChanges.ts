@@ -58,7 +58,7 @@ export function previewFieldChanges(
 
     const tallies = conversions.map((conversion) => ({ conversion, impact: createFieldImpact(conversion) }));
     const deletedRecordIds = new Set<string>();
-    await visitRecordBatches(tables, storedLibrary, control, (records) => {
+    await visitRecordBatches(context, tables, storedLibrary, control, (records) => {
       for (const { conversion, impact } of tallies) {
         for (const record of records) {
           const change = getValueChange(conversion, record.values[conversion.source.id], locale);
@@ -74,13 +74,14 @@ export function previewFieldChanges(
 
 /** `updatedAt` stays the same: otherwise one rename would make stale records win a merge. */
 function convertRecords(
+  context: ServiceContext,
   tables: Tables,
   newLibrary: StoredLibrary,
   conversions: readonly FieldConversion[],
   control: TaskControl,
 ): Promise<void> {
   const losesPhotos = conversions.some(({ source }) => isImageField(source));
-  return visitRecordBatches(tables, newLibrary, control, async (records) => {
+  return visitRecordBatches(context, tables, newLibrary, control, async (records) => {
     const convertedRecords = records.flatMap((record) => {
       const values = convertValues(record.values, conversions);
       return values === record.values ? [] : { ...record, values };
@@ -127,6 +128,6 @@ export function applyFieldChanges(
     for (const draft of await tables.drafts.list(libraryId)) {
       await tables.drafts.save(convertDraft(draft, conversions, fields));
     }
-    await convertRecords(tables, newLibrary, conversions, control);
+    await convertRecords(context, tables, newLibrary, conversions, control);
   });
 }

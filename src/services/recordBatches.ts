@@ -3,10 +3,12 @@ import type { StoredLibrary } from '@/repositories/sql';
 import type { Tables } from '@/repositories/tables';
 import type { StoredRecord } from '@/types/record';
 
-import { reportProgress, type TaskControl } from './task';
+import type { ServiceContext } from './context';
+import { createProgressCounter, type TaskControl } from './task';
 
 /** Visits every record, including soft-deleted ones, with a progress report and a cancellation check per batch. */
 export async function visitRecordBatches(
+  context: ServiceContext,
   tables: Tables,
   storedLibrary: StoredLibrary,
   control: TaskControl,
@@ -14,11 +16,10 @@ export async function visitRecordBatches(
 ): Promise<void> {
   const deletedKeys = await tables.records.listDeletedKeys(storedLibrary);
   const totalCount = deletedKeys.length + (await tables.recordQueries.count(storedLibrary, ALL_RECORDS));
-  let completedCount = 0;
-  reportProgress(control, completedCount, totalCount);
+  const addProgress = createProgressCounter(context, control, totalCount);
+  await addProgress(0);
   await tables.records.forEachBatch(storedLibrary, async (records) => {
     await visitBatch(records);
-    completedCount += records.length;
-    reportProgress(control, completedCount, totalCount);
+    await addProgress(records.length);
   });
 }
