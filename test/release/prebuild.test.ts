@@ -88,6 +88,10 @@ describe('iOS', () => {
     ).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
   });
 
+  test('excludes the document directory from system backups', () => {
+    expect(readGeneratedFile('ios/Fieldkeep/AppDelegate.swift')).toContain('isExcludedFromBackup = true');
+  });
+
   test('does not expose the document directory to the Files app', () => {
     expect(readInfoPlist()).not.toMatch(/UIFileSharingEnabled|LSSupportsOpeningDocumentsInPlace/);
   });
