@@ -25,6 +25,7 @@ export function createBrowserPlatform(datasetName: string): AppPlatform {
 
   return {
     appVersion: version,
+    appearance: { setColorScheme: () => undefined },
     appState: {
       subscribe(listener) {
         const reportStatus = (): void => listener(document.hidden ? 'background' : 'active');

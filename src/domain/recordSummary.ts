@@ -7,7 +7,7 @@ import { formatValue, toStringList } from './fieldValues';
 import { truncateText } from './text';
 
 export const SUMMARY_FIELD_COUNT = 3;
-export const UNTITLED = 'Untitled';
+const UNTITLED = 'Untitled';
 const MAX_SUMMARY_TEXT_LENGTH = 240;
 
 export interface FilledField {

@@ -13,11 +13,13 @@ import type {
   ScreenProtection,
   Sharing,
   SplashScreen,
+  SystemAppearance,
 } from './system';
 
 /** Everything device-bound. Each entry point passes its own implementation to `App`. */
 export interface AppPlatform {
   appVersion: string;
+  appearance: SystemAppearance;
   appState: AppStateSource;
   base64: Base64Codec;
   clipboard: Clipboard;

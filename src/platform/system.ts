@@ -45,6 +45,11 @@ export interface Haptics {
   playSelection(): void;
 }
 
+export interface SystemAppearance {
+  /** Sets the scheme of the system's own pickers and bars within the app; null follows the device. */
+  setColorScheme(colorScheme: 'light' | 'dark' | null): void;
+}
+
 export interface SplashScreen {
   hide(): void;
 }

@@ -1,4 +1,4 @@
-export const INITIAL_TIME = '2026-03-15T12:00:00.000Z';
+const INITIAL_TIME = '2026-03-15T12:00:00.000Z';
 
 /** Time moves only when a test moves it. It is independent of Jest's fake timers, which drive animations. */
 export function createFakeClock() {

@@ -58,6 +58,7 @@ export function createFakePlatform(locale = ENGLISH) {
     faults,
     effects,
     appVersion: '1.0.0',
+    appearance: { setColorScheme: () => undefined },
     appState: createFakeAppState(),
     base64: nodeBase64,
     clipboard: { setText: (text: string) => Promise.resolve(void (effects.clipboardText = text)) },

@@ -36,7 +36,7 @@ import {
   type ModelLibrary,
 } from './model';
 
-export const PASSWORD = 'abcd';
+const PASSWORD = 'abcd';
 
 const TARGET_TYPES: FieldType[] = [
   'text',

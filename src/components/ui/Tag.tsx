@@ -22,7 +22,7 @@ export function Tag({ label, onFilter }: TagProps): ReactElement {
       {label}
     </AppText>
   );
-  if (!onFilter) return <View style={styles.tag}>{text}</View>;
+  if (!onFilter) return <View style={[styles.tag, styles.passive]}>{text}</View>;
   return (
     <Touchable aria-label={`Filter by ${label}`} hitSlop={HIT_SLOP} onPress={onFilter} style={styles.tag}>
       {text}
@@ -39,4 +39,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.round,
     backgroundColor: colors.tagContainer,
   },
+  // A tap passes through to the row behind it.
+  passive: { pointerEvents: 'none' },
 }));

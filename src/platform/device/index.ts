@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 
 import type { AppPlatform } from '..';
 import { systemClock } from '../systemClock';
+import { appearance } from './appearance';
 import { appState } from './appState';
 import { clipboard } from './clipboard';
 import { base64, cryptography } from './cryptography';
@@ -20,6 +21,7 @@ import { splashScreen } from './splashScreen';
 
 export const devicePlatform: AppPlatform = {
   appVersion: Constants.expoConfig?.version ?? '',
+  appearance,
   appState,
   base64,
   clipboard,
