@@ -14,18 +14,16 @@ export interface RecordIndex {
 }
 
 export function buildRecordIndex(fields: readonly Field[], values: RecordValues): RecordIndex {
-  const searchTexts: string[] = [];
+  let searchText = '';
   const matchTexts: Record<string, string> = {};
   for (const field of fields) {
     const value = values[field.id];
     const definition = FIELD_TYPE_DEFINITIONS[field.type];
     if (value === undefined || !definition.getSearchText) continue;
-    const text = definition.getSearchText(value);
-    searchTexts.push(foldForSearch(text));
-    const isFoldedBySql = definition.comparison === 'text' && PRINTABLE_ASCII_PATTERN.test(text);
-    if (definition.getMatchText && typeof value === 'string' && !isFoldedBySql) {
-      matchTexts[field.id] = definition.getMatchText(value);
-    }
+    searchText += `${definition.getSearchText(value)}\n`;
+    if (!definition.getMatchText || typeof value !== 'string') continue;
+    const isFoldedBySql = definition.comparison === 'text' && PRINTABLE_ASCII_PATTERN.test(value);
+    if (!isFoldedBySql) matchTexts[field.id] = definition.getMatchText(value);
   }
-  return { searchText: searchTexts.join('\n'), matchTexts };
+  return { searchText: foldForSearch(searchText), matchTexts };
 }

@@ -1,3 +1,5 @@
+import { createUtf8Decoder } from '@/utils/utf8Decoder';
+
 import { INVALID_BACKUP_REASONS, InvalidBackupError } from './format';
 import { findCharacter, findJsonValueEnd } from './jsonValueEnd';
 
@@ -57,7 +59,7 @@ function rejectOnError<Result>(operation: () => Result): Result {
  * Without a JIT, that is several times faster than a parser that emits a token for each value.
  */
 export function createJsonSplitter(): JsonSplitter {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const decodeUtf8 = createUtf8Decoder();
   let state: State = 'start';
   let key = '';
   let text = '';
@@ -106,7 +108,7 @@ export function createJsonSplitter(): JsonSplitter {
   return {
     split(bytes) {
       const isEnd = bytes.length === 0;
-      text += rejectOnError(() => decoder.decode(bytes, { stream: !isEnd }));
+      text += rejectOnError(() => decodeUtf8(bytes, isEnd));
       const parts = isEnd || text.length > nextScanLength ? consumeText() : [];
       if (isEnd && state === 'start') throw new InvalidBackupError('It is empty.');
       if (isEnd && state !== 'end') {
