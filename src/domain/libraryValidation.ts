@@ -25,7 +25,7 @@ function buildNameSchema(requiredMessage: string, maxLength: number): yup.String
 }
 
 /** Returns the index of the first text that repeats an earlier one, ignoring case, or -1. */
-export function findDuplicateIndex(texts: readonly (string | undefined)[]): number {
+function findDuplicateIndex(texts: readonly (string | undefined)[]): number {
   const foldedTexts = texts.map((text) => foldCase(text?.trim() ?? ''));
   return foldedTexts.findIndex((text, index) => text !== '' && foldedTexts.indexOf(text) < index);
 }
