@@ -6,7 +6,14 @@ import { foldCase } from '../text';
 import { getCollator } from '../textSort';
 import { splitChoiceList } from '../values/choiceText';
 import { parseDay } from '../values/dateText';
+import { STEP_SIZE, type Steps } from './steps';
 import type { CsvColumn } from './table';
+
+interface CollectedOptions {
+  options: string[];
+  /** The number of choices in each of the column's `texts`. */
+  choiceCounts: number[];
+}
 
 const MAX_INFERRED_OPTION_COUNT = 20;
 const MIN_AVERAGE_USE_COUNT = 3;
@@ -19,23 +26,28 @@ function splitChoices(text: string, type: FieldType): string[] {
   return type === 'multiChoice' ? splitChoiceList(text) : [text].filter(Boolean);
 }
 
-/** Returns the first `maxCount` choices of a column that differ by more than case. */
-function collectOptions(column: CsvColumn, type: FieldType, maxCount: number): string[] {
+/** Collects the choices of a column that differ by more than case, and stops at `maxCount`. */
+function* collectOptions(column: CsvColumn, type: FieldType, maxCount: number): Steps<CollectedOptions> {
   const optionsByKey = new Map<string, string>();
+  const choiceCounts: number[] = [];
   for (const text of column.texts) {
-    for (const choice of splitChoices(text, type)) {
+    if (optionsByKey.size >= maxCount) break;
+    const choices = splitChoices(text, type);
+    for (const choice of choices) {
       const key = foldCase(choice);
       if (!optionsByKey.has(key)) optionsByKey.set(key, choice);
-      if (optionsByKey.size === maxCount) return [...optionsByKey.values()];
     }
+    choiceCounts.push(choices.length);
+    if (choiceCounts.length % STEP_SIZE === 0) yield;
   }
-  return [...optionsByKey.values()];
+  return { options: [...optionsByKey.values()].slice(0, maxCount), choiceCounts };
 }
 
 /** Returns the sorted options of a new field of `type`; none unless it is a choice type. */
-export function listOptions(column: CsvColumn, type: FieldType): string[] {
+export function* listOptions(column: CsvColumn, type: FieldType): Steps<string[]> {
   if (!isChoiceField({ type })) return [];
-  return collectOptions(column, type, MAX_OPTION_COUNT).sort(getCollator('en').compare);
+  const { options } = yield* collectOptions(column, type, MAX_OPTION_COUNT);
+  return options.sort(getCollator('en').compare);
 }
 
 /** Codes, and dates without a year, repeat without being categories. */
@@ -48,10 +60,9 @@ function areCategories(options: readonly string[]): boolean {
   );
 }
 
-function hasRepeatedChoices(column: CsvColumn, type: FieldType): boolean {
-  const options = collectOptions(column, type, MAX_INFERRED_OPTION_COUNT + 1);
+function* hasRepeatedChoices(column: CsvColumn, type: FieldType): Steps<boolean> {
+  const { options, choiceCounts } = yield* collectOptions(column, type, MAX_INFERRED_OPTION_COUNT + 1);
   if (options.length > MAX_INFERRED_OPTION_COUNT || !areCategories(options)) return false;
-  const choiceCounts = column.texts.map((text) => splitChoices(text, type).length);
   const useCount = column.cellIndexes.reduce((sum, cellIndex) => sum + (choiceCounts[cellIndex] ?? 0), 0);
   const isBarList = type === 'multiChoice' && column.texts.some((text) => text.includes('|'));
   return useCount >= (isBarList ? MIN_AVERAGE_BAR_LIST_USE_COUNT : MIN_AVERAGE_USE_COUNT) * options.length;
@@ -66,9 +77,9 @@ function hasChoiceLists({ texts }: CsvColumn): boolean {
 }
 
 /** Returns the choice type that suits a column of a few repeated values, or null. */
-export function inferChoiceType(column: CsvColumn): FieldType | null {
-  const isSingleChoice = hasRepeatedChoices(column, 'singleChoice');
+export function* inferChoiceType(column: CsvColumn): Steps<FieldType | null> {
+  const isSingleChoice = yield* hasRepeatedChoices(column, 'singleChoice');
   if (isSingleChoice && !hasChoiceLists(column)) return 'singleChoice';
-  if (hasRepeatedChoices(column, 'multiChoice')) return 'multiChoice';
+  if (yield* hasRepeatedChoices(column, 'multiChoice')) return 'multiChoice';
   return isSingleChoice ? 'singleChoice' : null;
 }

@@ -44,10 +44,7 @@ export interface ImportTarget {
   duplicateKeys: ReadonlySet<string>;
 }
 
-export function getCellValue(
-  { column, values }: PlannedColumn,
-  rowIndex: number,
-): FieldValue | null | undefined {
+function getCellValue({ column, values }: PlannedColumn, rowIndex: number): FieldValue | null | undefined {
   return values[column.cellIndexes[rowIndex] ?? 0];
 }
 
@@ -88,7 +85,7 @@ function* planColumn({ column, type, field, convention }: ColumnSetting): Steps<
     label: column.label,
     type,
     required: false,
-    options: listOptions(column, type),
+    options: yield* listOptions(column, type),
   };
   const parsedColumn = yield* parseColumn(column, definition, convention);
   const { ambiguity } = parsedColumn;

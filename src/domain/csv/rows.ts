@@ -33,10 +33,16 @@ const DELIMITER_LINE_PATTERN = /^sep=([,;\t|])[,;\t| ]*(?:\r\n?|\n)/i;
 
 export const TOO_MANY_CELLS_MESSAGE = `Fieldkeep imports up to ${formatInteger(MAX_CSV_ROW_COUNT)} rows and ${formatInteger(MAX_CSV_CELL_COUNT)} cells at a time. Split the file and import each part.`;
 
-/** Papa Parse takes one kind of line end, and no space before an opening quote. Quoted text stays unchanged. */
+/** Papa Parse takes one kind of line end, and no space before an opening quote. Null means that `text` may have either fault. */
+function findUniformLineEnd(text: string): '\n' | '\r\n' | null {
+  if (text.includes(' "')) return null;
+  if (!text.includes('\r')) return '\n';
+  const otherText = text.replaceAll('\r\n', '');
+  return otherText.includes('\r') || otherText.includes('\n') ? null : '\r\n';
+}
+
+/** Makes every line end LF, and removes the spaces before opening quotes. Quoted text stays unchanged. */
 function normalizeSyntax(text: string, delimiter: string): string {
-  if (!text.includes('\r') && !text.includes(' "')) return text;
-  if (!text.includes('"')) return text.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
   const quotedCell = '"[^"]*(?:""[^"]*)*(?:"|$)';
   const pattern = new RegExp(`(^|[${delimiter}\\n]|\\r\\n?) *(${quotedCell})|\\r\\n?`, 'g');
   return text.replace(pattern, (match, boundary: string | undefined, cell: string | undefined) =>
@@ -46,8 +52,9 @@ function normalizeSyntax(text: string, delimiter: string): string {
 
 /** `text` ends with a line end, which may be inside a quoted cell unless `isLastSlice`. */
 function parseSlice(text: string, delimiter: string, isLastSlice: boolean): ParsedSlice {
-  const input = normalizeSyntax(text, delimiter);
-  const config = { delimiter, newline: '\n' } as const;
+  const lineEnd = findUniformLineEnd(text);
+  const input = lineEnd === null ? normalizeSyntax(text, delimiter) : text;
+  const config = { delimiter, newline: lineEnd ?? '\n' };
   const { data, errors } = Papa.parse<string[]>(input, config);
   // The last row is either the empty one after the final line end, or the incomplete one.
   const cellsByRow = data.slice(0, -1);

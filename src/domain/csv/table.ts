@@ -48,24 +48,40 @@ export interface CsvTable {
   width: number;
 }
 
-function* collectCells(column: CsvColumn, rows: readonly CsvRow[]): Steps<void> {
-  const { index, cells, texts, cellIndexes } = column;
+/** Returns a function that adds the cells of consecutive rows to `column`. */
+function createCellCollector(column: CsvColumn): (rows: readonly CsvRow[]) => void {
   const indexesByCell = new Map<string, number>();
-  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += 1) {
-    const cell = rows[rowIndex]?.cells[index] ?? '';
+  let rowIndex = 0;
+  return (rows) => {
+    const { index, cells, texts, cellIndexes } = column;
     const isDeduplicated = cells.length < MAX_DEDUPLICATED_CELL_COUNT;
-    let cellIndex = isDeduplicated ? indexesByCell.get(cell) : undefined;
-    if (cellIndex === undefined) {
-      const text = getCellText(cell);
-      cellIndex = cells.length;
-      if (isDeduplicated) indexesByCell.set(cell, cellIndex);
-      cells.push(cell);
-      texts.push(text);
-      if (text !== cell && isTextFormula(cell)) column.isMarkedAsText = true;
+    for (const row of rows) {
+      const cell = row.cells[index] ?? '';
+      let cellIndex = isDeduplicated ? indexesByCell.get(cell) : undefined;
+      if (cellIndex === undefined) {
+        const text = getCellText(cell);
+        cellIndex = cells.length;
+        if (isDeduplicated) indexesByCell.set(cell, cellIndex);
+        cells.push(cell);
+        texts.push(text);
+        if (text !== cell && isTextFormula(cell)) column.isMarkedAsText = true;
+      }
+      if (texts[cellIndex] !== '') column.filledCount += 1;
+      cellIndexes[rowIndex] = cellIndex;
+      rowIndex += 1;
     }
-    cellIndexes[rowIndex] = cellIndex;
-    if (texts[cellIndex] !== '') column.filledCount += 1;
-    if (rowIndex % STEP_SIZE === 0) yield;
+  };
+}
+
+/** Visits every column for one batch of rows at a time, while the batch is in the processor's cache. */
+function* collectCells(columns: readonly CsvColumn[], rows: readonly CsvRow[]): Steps<void> {
+  const collectors = columns.map(createCellCollector);
+  for (let start = 0; start < rows.length; start += STEP_SIZE) {
+    const batch = rows.slice(start, start + STEP_SIZE);
+    for (const collectBatch of collectors) {
+      collectBatch(batch);
+      yield start / rows.length;
+    }
   }
 }
 
@@ -101,24 +117,22 @@ export function* buildTable(
     getCellText((isKnownSecret(index) ? detectedHeaders : headerRow?.cells)?.[index] ?? ''),
   );
 
-  const columns: CsvColumn[] = [];
-  for (const [index, label] of buildLabels(headers).entries()) {
-    const header = headers[index] ?? '';
-    const column: CsvColumn = {
-      index,
-      header,
-      label,
-      isSecret: isSecretHeader(header),
-      cells: [],
-      texts: [],
-      cellIndexes: new Uint32Array(rows.length),
-      filledCount: 0,
-      isMarkedAsText: false,
-      hasEscapedSecrets: file.hasByteOrderMark,
-    };
-    yield* collectCells(column, rows);
-    if (header !== '' || column.filledCount > 0) columns.push(column);
-    yield (index + 1) / width;
-  }
-  return { rows, columns, width };
+  const columns = buildLabels(headers).map((label, index): CsvColumn => ({
+    index,
+    header: headers[index] ?? '',
+    label,
+    isSecret: isSecretHeader(headers[index] ?? ''),
+    cells: [],
+    texts: [],
+    cellIndexes: new Uint32Array(rows.length),
+    filledCount: 0,
+    isMarkedAsText: false,
+    hasEscapedSecrets: file.hasByteOrderMark,
+  }));
+  yield* collectCells(columns, rows);
+  return {
+    rows,
+    width,
+    columns: columns.filter(({ header, filledCount }) => header !== '' || filledCount > 0),
+  };
 }

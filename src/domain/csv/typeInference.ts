@@ -31,8 +31,8 @@ function* matchesEveryText(column: CsvColumn, pattern: RegExp): Steps<boolean> {
   return !(yield* hasText(column, (text) => !pattern.test(text)));
 }
 
-function fitsType(column: CsvColumn, type: FieldType): Steps<boolean> {
-  return fitsField(column, { type, options: listOptions(column, type) });
+function* fitsType(column: CsvColumn, type: FieldType): Steps<boolean> {
+  return yield* fitsField(column, { type, options: yield* listOptions(column, type) });
 }
 
 function* isNamedPhoneColumn(column: CsvColumn): Steps<boolean> {
@@ -86,7 +86,7 @@ export function* inferType(column: CsvColumn): Steps<FieldType> {
   if (yield* isUrlColumn(column)) return 'url';
   if (yield* fitsType(column, 'email')) return 'email';
   if (yield* isPhoneColumn(column)) return 'phone';
-  const choiceType = hasHeaderHint(column.header, 'title') ? null : inferChoiceType(column);
+  const choiceType = hasHeaderHint(column.header, 'title') ? null : yield* inferChoiceType(column);
   if (choiceType !== null && (yield* fitsType(column, choiceType))) return choiceType;
   const isLong = yield* hasText(column, (text) => text.length > MAX_SHORT_TEXT_LENGTH || text.includes('\n'));
   return isLong ? 'longText' : 'text';

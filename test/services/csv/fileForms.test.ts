@@ -61,14 +61,20 @@ test('keeps quotes and line breaks inside cells', async () => {
   expect(records).toEqual([{ Note: 'a "b"\r\n\r\nc\rd', Size: '5" nail' }]);
 });
 
-test('keeps multi-line cells and multi-byte characters across slice boundaries', async () => {
-  const notes = Array.from({ length: 600 }, (_item, index) => `${index}${'\r\n猫 "quoted", '.repeat(30)}end`);
-  const csv = ['Note,Kind', ...notes.map((note) => `"${note.replaceAll('"', '""')}",a`)].join('\r\n');
+test.each(['\r\n', '\n'])(
+  'keeps cells with %j and multi-byte characters across slice boundaries',
+  async (lineEnd) => {
+    const notes = Array.from(
+      { length: 600 },
+      (_item, index) => `${index}${`${lineEnd}猫"quoted",`.repeat(30)}end`,
+    );
+    const csv = ['Note,Kind', ...notes.map((note) => `"${note.replaceAll('"', '""')}",a`)].join('\r\n');
 
-  const { records } = await importCsv(csv);
+    const { records } = await importCsv(csv);
 
-  expect(records.map((record) => record.Note)).toEqual(notes);
-});
+    expect(records.map((record) => record.Note)).toEqual(notes);
+  },
+);
 
 test('does not split a single column at decimal commas', async () => {
   const { records } = await importCsv('Weight\n93,5\n94,1');

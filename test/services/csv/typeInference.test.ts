@@ -64,6 +64,12 @@ test('reads the whole column before choosing a type', async () => {
   expect((await importColumn('Amount', [...numbers, 'unknown'])).type).toBe('text');
 });
 
+test('keeps every value of a column with too many distinct cells to deduplicate', async () => {
+  const numbers = Array.from({ length: 11_000 }, (_item, index) => index % 10_700);
+
+  expect((await importColumn('Amount', numbers.map(String))).values).toEqual(numbers);
+});
+
 test('unwraps ="…" and keeps its digits as text', async () => {
   expect((await importColumn('Code', ['="12345"', '="678"'])).values).toEqual(['12345', '678']);
 });
