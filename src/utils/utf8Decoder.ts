@@ -8,8 +8,8 @@ export type Utf8Decoder = (bytes: Uint8Array, isLast: boolean) => string;
  * The phone's `TextDecoder` is JavaScript that visits every byte. Blocks of ASCII, such as a backup's photos in
  * base64, are converted and checked by built-in functions instead, which is several times faster.
  */
-export function createUtf8Decoder({ ignoreBOM = false } = {}): Utf8Decoder {
-  const decoder = new TextDecoder('utf-8', { fatal: true, ignoreBOM });
+export function createUtf8Decoder(): Utf8Decoder {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
   const encoder = new TextEncoder();
 
   function decodeBlock(block: Uint8Array): string {
