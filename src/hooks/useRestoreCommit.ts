@@ -7,7 +7,7 @@ import { replaceWithBackup } from '@/services/backup/replace';
 import type { StagedBackup } from '@/services/backup/stageBackup';
 import type { TaskControl } from '@/services/task';
 import { showSnackbar } from '@/stores/snackbarStore';
-import { formatList } from '@/utils/phrases';
+import { formatCount, formatList } from '@/utils/phrases';
 
 import { type Action, useAction } from './useAction';
 import { useConfirmation } from './useConfirmation';
@@ -24,10 +24,17 @@ export interface RestoreCommit {
   confirmationDialog: ReactElement | null;
 }
 
-function describeMerge({ skippedLibraries }: MergeSummary): string {
-  const skippedNames = formatList(skippedLibraries.map(({ library }) => library.name));
-  const message = 'Entries you have deleted since this backup was made will come back.';
-  return skippedLibraries.length === 0 ? message : `${message} ${skippedNames} will be skipped.`;
+function describeMerge({ counts, skippedLibraries }: MergeSummary): string {
+  const sentences = ['Entries you have deleted since this backup was made will come back.'];
+  if (counts.clearedValues > 0) {
+    sentences.push(`A change of field type will clear ${formatCount(counts.clearedValues, 'value')}.`);
+  }
+  if (skippedLibraries.length > 0) {
+    sentences.push(
+      `${formatList(skippedLibraries.map(({ library }) => `“${library.name}”`))} will be skipped.`,
+    );
+  }
+  return sentences.join(' ');
 }
 
 export function useRestoreCommit(

@@ -21,6 +21,7 @@ import { useAppQuery } from '@/hooks/useServiceQuery';
 import type { ScreenProps } from '@/navigation/routes';
 import { type BackupStatus, getBackupStatus } from '@/services/backup/backupStatus';
 import type { BackupDestination } from '@/services/backup/sendBackup';
+import { hideSnackbar } from '@/stores/snackbarStore';
 import { formatCount } from '@/utils/phrases';
 
 const ROW_TILE_SIZE = 36;
@@ -41,7 +42,11 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
   const { action, missingPhotoCount, startBackup } = useBackupCreation();
   const [pendingDestination, setPendingDestination] = useState<BackupDestination | null>(null);
   const header = <Header title="Backup & Restore" />;
-  const openRestore = (): void => navigation.navigate('Restore');
+
+  const openRestore = (): void => {
+    hideSnackbar();
+    navigation.navigate('Restore');
+  };
 
   if (!status) {
     return (
@@ -92,7 +97,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
           <Notice
             tone="warning"
             title={`${formatCount(missingPhotoCount, 'photo was', 'photos were')} left out`}
-            message="Fieldkeep could no longer find the picture on this phone. Everything else is in the backup."
+            message="Fieldkeep leaves out photos that it can no longer find on this phone. Everything else is in the backup."
           />
         )}
         <View style={styles.buttons}>
@@ -110,7 +115,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
             onPress={() => requestBackup('directory')}
           />
         </View>
-        <RowGroup title="Bring a backup back">
+        <RowGroup title="From a backup file">
           <Row
             hasChevron
             label="Restore"
@@ -120,14 +125,14 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
             onPress={openRestore}
           />
         </RowGroup>
-        <RowGroup title="What a backup holds">
+        <RowGroup title="About backups">
           <Row
             label="Everything, in one file"
             description="Every library, entry and photo, except Recently deleted and unsaved drafts."
             leading={<IconTile name="description" hue="orange" size={ROW_TILE_SIZE} />}
           />
           <Row
-            label="Locks stay locked"
+            label="Who can read it"
             description={describeProtection(status)}
             leading={<IconTile name="lock" hue="blue" size={ROW_TILE_SIZE} />}
           />

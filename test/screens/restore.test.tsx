@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { UNLOCK_DURATION_MS } from '@/domain/lockState';
 import { changePassword, setPassword } from '@/services/locks/passwords';
@@ -127,7 +127,9 @@ test('leaving during Replace keeps the old data and frees the staged backup', as
   );
   await pressControl('Replace everything');
 
-  await pressControl('Back');
+  // The overlay hides the header, but the system's back gesture has the same effect as its button.
+  fireEvent.press(screen.getAllByLabelText('Back', { includeHiddenElements: true }).at(-1)!);
+  await waitUntilIdle();
   resumeWrite();
   await waitUntilIdle();
 

@@ -24,8 +24,7 @@ export function BackupStatusCard({ status }: BackupStatusCardProps): ReactElemen
         subtitle={`${formatLibraryCount(libraryCount)} on this phone`}
       >
         <AppText variant="secondary" color="onSurfaceVariant">
-          Fieldkeep keeps no copy anywhere else. If this phone is lost, only a backup brings your entries
-          back.
+          Your entries exist only on this phone. If it is lost, only a backup brings them back.
         </AppText>
       </SummaryCard>
     );

@@ -32,7 +32,7 @@ export function ExposedSecretsDialog({ libraries, onResult }: ExposedSecretsDial
             onPress={() => setChoice('setPassword')}
           />
           <Button label="Back up anyway" variant="secondary" onPress={() => setChoice('backUp')} />
-          <Button label="Cancel" variant="text" onPress={() => setChoice('cancel')} />
+          <Button label="Cancel" variant="text" isCompact onPress={() => setChoice('cancel')} />
         </>
       }
     >

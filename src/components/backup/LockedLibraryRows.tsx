@@ -9,8 +9,9 @@ import { getMissingPasswordSide, type PasswordRequest } from '@/services/backup/
 import { MergePasswordDialog } from './MergePasswordDialog';
 
 interface LockedLibraryRowsProps {
-  /** Every library that needs a password, and the ids of those that still lack it. */
+  /** One for each library that needs a password. */
   requests: PasswordRequest[];
+  /** The ids of those whose password has not been entered. */
   skippedIds: string[];
   onVerified: (request: PasswordRequest) => void;
 }
@@ -41,7 +42,7 @@ export function LockedLibraryRows({
               key={id}
               {...rowProps}
               hasChevron
-              description="Skipped unless you enter its password"
+              description="Enter its password to include it"
               onPress={() => setOpenRequest(request)}
             />
           ) : (

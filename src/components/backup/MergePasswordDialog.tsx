@@ -35,7 +35,7 @@ export function MergePasswordDialog({ request, onResult }: MergePasswordDialogPr
 
   return (
     <Dialog
-      title={`Include ${request.phoneLibrary.name}`}
+      title={`Include “${request.phoneLibrary.name}”`}
       isVisible={result === undefined}
       onClose={() => setResult(null)}
       onClosed={() => onResult(result ?? null)}
@@ -53,8 +53,8 @@ export function MergePasswordDialog({ request, onResult }: MergePasswordDialogPr
     >
       <AppText color="onSurfaceVariant">
         {isPhonePassword
-          ? 'Enter the password it has on this phone.'
-          : 'Enter the password it had when this backup was made.'}
+          ? 'Enter the password that this library has on this phone.'
+          : 'Enter the password that this library had when the backup was made.'}
       </AppText>
       <PasswordField
         autoFocus

@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
@@ -28,6 +29,12 @@ export function RestorePreview({ inspectedBackup, onRestored }: RestorePreviewPr
   const [typedWord, setTypedWord] = useState('');
   const { grants, mergePreview, addGrant, action: grantAction } = useMergeGrants(inspectedBackup);
   const { action, startMerge, startReplace, confirmationDialog } = useRestoreCommit(backup, onRestored);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  // On a small phone, the warning and the confirmation input would otherwise appear below the visible area.
+  const revealReplaceDetails = (): void => {
+    if (mode === 'replace') scrollRef.current?.scrollToEnd();
+  };
 
   const footer =
     mode === 'merge' ? (
@@ -57,7 +64,7 @@ export function RestorePreview({ inspectedBackup, onRestored }: RestorePreviewPr
         </>
       }
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollRef} onContentSizeChange={revealReplaceDetails}>
         <BackupFileCard backup={backup} />
         <RowGroup>
           <RadioRow

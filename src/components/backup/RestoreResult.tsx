@@ -41,9 +41,7 @@ export function RestoreResult({ backup, outcome, onDone }: RestoreResultProps): 
             {isMerge ? 'Backup merged' : 'Backup restored'}
           </AppText>
           <AppText color="onSurfaceVariant" align="center">
-            {isMerge
-              ? 'This is what happened to its entries.'
-              : 'This phone now holds what the backup holds.'}
+            {isMerge ? 'Each entry is now at its newest version.' : 'Your libraries are back.'}
           </AppText>
         </View>
         {isMerge ? (

@@ -12,7 +12,7 @@ interface SkippedLibraryNoticesProps {
 }
 
 const EXPLANATIONS: Record<SkipReason, string> = {
-  password: 'Merging a locked library takes its password.',
+  password: 'To merge a locked library, restore again and enter its password.',
   tooManyFields: `Together, the two copies have more than ${MAX_FIELD_COUNT} fields.`,
   tooManyOptions: `Together, the two copies of a field use more than ${MAX_OPTION_COUNT} options.`,
   ownerConflict: 'Part of the backup’s copy belongs to another library or entry on this phone.',

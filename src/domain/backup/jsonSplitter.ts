@@ -6,6 +6,9 @@ import { findCharacter, findJsonValueEnd } from './jsonValueEnd';
 /** Characters in one array element: room for 50 values of the maximum length, or a photo of 35 MB. */
 export const MAX_ELEMENT_LENGTH = 48_000_000;
 
+const SYNTAX_REASON = 'It has been damaged or edited, and is no longer well-formed JSON.';
+const ENCODING_REASON = 'A backup is a UTF-8 text file, and this isn’t one.';
+
 const NON_WHITESPACE = /[^ \t\r\n]/g;
 
 /** A top-level array yields a `member` whose value is `[]`, then one `element` for each of its items. */
@@ -46,11 +49,11 @@ const TRANSITIONS: Record<State, Partial<Record<string, State>>> = {
   end: {},
 };
 
-function rejectOnError<Result>(operation: () => Result): Result {
+function rejectOnError<Result>(reason: string, operation: () => Result): Result {
   try {
     return operation();
   } catch {
-    throw new InvalidBackupError(INVALID_BACKUP_REASONS.foreign);
+    throw new InvalidBackupError(reason);
   }
 }
 
@@ -75,7 +78,8 @@ export function createJsonSplitter(): JsonSplitter {
       if (state === 'firstElement') parts.push({ kind: 'member', key, value: [] });
       return start + 1;
     }
-    if (!transitions.value) throw new InvalidBackupError(INVALID_BACKUP_REASONS.foreign);
+    if (state === 'start') throw new InvalidBackupError(INVALID_BACKUP_REASONS.foreign);
+    if (!transitions.value) throw new InvalidBackupError(SYNTAX_REASON);
 
     const end = findJsonValueEnd(text, start);
     if ((end === -1 ? text.length : end) - start > MAX_ELEMENT_LENGTH) {
@@ -83,12 +87,12 @@ export function createJsonSplitter(): JsonSplitter {
     }
     if (end === -1) return -1;
 
-    const value = rejectOnError((): unknown => JSON.parse(text.slice(start, end)));
+    const value = rejectOnError(SYNTAX_REASON, (): unknown => JSON.parse(text.slice(start, end)));
     state = transitions.value;
     if (state !== 'afterKey')
       parts.push({ kind: state === 'afterMember' ? 'member' : 'element', key, value });
     else if (typeof value === 'string') key = value;
-    else throw new InvalidBackupError(INVALID_BACKUP_REASONS.foreign);
+    else throw new InvalidBackupError(SYNTAX_REASON);
     return end;
   }
 
@@ -108,7 +112,7 @@ export function createJsonSplitter(): JsonSplitter {
   return {
     split(bytes) {
       const isEnd = bytes.length === 0;
-      text += rejectOnError(() => decodeUtf8(bytes, isEnd));
+      text += rejectOnError(ENCODING_REASON, () => decodeUtf8(bytes, isEnd));
       const parts = isEnd || text.length > nextScanLength ? consumeText() : [];
       if (isEnd && state === 'start') throw new InvalidBackupError('It is empty.');
       if (isEnd && state !== 'end') {

@@ -1,17 +1,25 @@
 import { getDay, isValidDay } from '../values/dates';
 
 const CANONICAL_PATTERN = /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
-const ISO_PATTERN = /^(\d{4}-\d\d-\d\dT\d\d:\d\d)(:\d\d)?(?:[.,](\d+))?(?:(Z)|([+-]\d\d):?(\d\d)?)?$/;
+const ISO_PATTERN = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d)?(?:[.,](\d+))?(?:(Z)|([+-]\d\d):?(\d\d)?)?$/;
 
 /** Splits ISO 8601 text into `YYYY-MM-DDTHH:mm:ss`, three digits, and `±HH:mm` or an empty offset. */
 function splitIsoText(text: string): { wallClock: string; milliseconds: string; offset: string } | null {
   const match = ISO_PATTERN.exec(text);
   if (!match || !isValidDay(getDay(text))) return null;
-  const [, dayAndTime = '', seconds = ':00', fraction = '', utcMarker, offsetHours, offsetMinutes = '00'] =
-    match;
+  const [
+    ,
+    day = '',
+    time = '',
+    seconds = ':00',
+    fraction = '',
+    utcMarker,
+    offsetHours,
+    offsetMinutes = '00',
+  ] = match;
   const offset = offsetHours ? `${offsetHours}:${offsetMinutes}` : '';
   return {
-    wallClock: `${dayAndTime}${seconds}`,
+    wallClock: `${day}T${time}${seconds}`,
     milliseconds: fraction.padEnd(3, '0').slice(0, 3),
     offset: utcMarker ? '+00:00' : offset,
   };

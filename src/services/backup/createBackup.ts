@@ -6,7 +6,7 @@ import type { Attachment } from '@/types/record';
 
 import { getTimestamp, type ServiceContext } from '../context';
 import { hasPassword } from '../locks/lockSession';
-import { createProgressCounter, type TaskControl } from '../task';
+import { createProgressCounter, reportProgress, type TaskControl } from '../task';
 import { createTemporaryPath } from '../temporaryFiles';
 import { exportEncryptedLibrary } from './encryptedExport';
 import { createJsonWriter, type JsonWriter } from './jsonWriter';
@@ -70,7 +70,6 @@ async function writeSnapshot(
   const totalWork = expectedRecordCount + fileCount * FILE_PROGRESS_WEIGHT;
   const addProgress = createProgressCounter(context, control, totalWork);
   const backupExport = { context, tables, addProgress, recordCount: 0, missingPhotoCount: 0 };
-  await addProgress(0);
 
   const file = await files.openWriter(path);
   let byteCount: number;
@@ -102,6 +101,7 @@ export async function createBackup(
   const { clock, files } = context.platform;
   const path = createTemporaryPath(context, getBackupFileName(clock.getTimeMs()));
   try {
+    reportProgress(control, 0, 1);
     return await context.repository.read((tables) => writeSnapshot(context, tables, path, control));
   } catch (error) {
     await files.delete(path).catch(() => undefined);

@@ -1,6 +1,6 @@
 import type { FileWriter } from '@/platform/fileSystem';
 
-const FLUSH_LENGTH = 256 * 1024;
+const FLUSH_LENGTH = 64 * 1024;
 
 /** Streams a JSON object whose last members are arrays, with one element on each line. */
 export interface JsonWriter {

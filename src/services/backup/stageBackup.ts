@@ -20,7 +20,7 @@ import { countStagedAttachments, countStagedRecords, type StagedLibrary } from '
 import { validateStaging } from './stagingValidation';
 import { runStaging, type StagingWriter } from './stagingWriter';
 
-const READ_BYTE_COUNT = 256 * 1024;
+const READ_BYTE_COUNT = 64 * 1024;
 const READING_PROGRESS_SHARE = 0.8;
 
 /** The contents of locked libraries are not counted. */

@@ -78,9 +78,11 @@ async function validatePlainLibrary(
     for (const { id, values } of records) {
       for (const fieldId in values) {
         const field = fieldsById.get(fieldId);
-        if (!field || !isValidValue(field, values[fieldId])) {
+        if (!field)
+          throw new InvalidBackupError(`An entry in “${library.name}” has a value without a field.`);
+        if (!isValidValue(field, values[fieldId])) {
           throw new InvalidBackupError(
-            `An entry in “${library.name}” has a value that doesn’t fit its field.`,
+            `An entry in “${library.name}” has a value that doesn’t fit “${field.label}”.`,
           );
         }
       }

@@ -63,6 +63,7 @@ describe('an equivalent file', () => {
       () => JSON.stringify(JSON.parse(backupText), (_key, value) => value ?? undefined),
     ],
     ['timestamps without milliseconds', () => backupText.replaceAll('.000Z', 'Z')],
+    ['a space between day and time', () => backupText.replace(/(-\d\d)T(\d\d:)/g, '$1 $2')],
     ['a date-time with milliseconds', () => editValue('Moment', '2025-03-31T00:30:00.000+09:00')],
     ['chunks in reverse order', () => editBackup((file) => file.encryptedChunks.reverse())],
     [
