@@ -1,13 +1,10 @@
-import type { FieldDefinition } from '@/types/field';
 import type { FieldValue } from '@/types/record';
 
 import { isChoiceField, isImageField } from './fieldTypes';
 import type { TextFormat } from './fieldTypes/definition';
-import { parseValue, serializeValue, toStringList } from './fieldValues';
+import { parseValue, toPlainText, toStringList, type ValueField } from './fieldValues';
 import { findOption } from './values/choiceText';
 import { exceedsNumberPrecision } from './values/numberText';
-
-type ValueField = Pick<FieldDefinition, 'type' | 'options'>;
 
 function convertChoices(value: FieldValue | undefined, target: ValueField): FieldValue | undefined {
   const choices = toStringList(value).flatMap((choice) => findOption(choice, target.options) ?? []);
@@ -30,7 +27,9 @@ export function convertValue(
   if (source.type === 'checkbox' && target.type === 'number') return value === true ? 1 : 0;
   if (isImageField(source) || isImageField(target)) return undefined;
 
-  const text = serializeValue(source, value, format);
+  const text = toPlainText(source, value, format);
+  // A decimal comma does not separate two choices.
+  if (typeof value === 'number' && isChoiceField(target)) return convertChoices(text, target);
   if (target.type === 'number' && exceedsNumberPrecision(text)) return undefined;
   return parseValue(target, text, format) ?? undefined;
 }

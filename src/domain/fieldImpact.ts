@@ -4,7 +4,7 @@ import type { FieldValue } from '@/types/record';
 import type { FieldConversion } from './fieldChanges';
 import { isImageField, isSecretField } from './fieldTypes';
 import type { TextFormat } from './fieldTypes/definition';
-import { serializeValue } from './fieldValues';
+import { toPlainText } from './fieldValues';
 import { truncateText } from './text';
 import { parseBoolean } from './values/booleanText';
 
@@ -45,9 +45,8 @@ export function createFieldImpact({ source, target }: FieldConversion): FieldImp
   };
 }
 
-function toText(field: Field, value: FieldValue | undefined, format: TextFormat): string {
-  if (Array.isArray(value)) return value.join(', ');
-  return serializeValue(field, field.type === 'checkbox' ? value === true : value, format);
+function toComparedText(field: Field, value: FieldValue | undefined, format: TextFormat): string {
+  return toPlainText(field, field.type === 'checkbox' ? value === true : value, format);
 }
 
 /** Compares a value's text before and after a conversion. Returns null when it is empty in both. */
@@ -58,13 +57,13 @@ export function getValueChange(
 ): ValueChange | null {
   const newValue = convert(value);
   if (value === undefined && newValue === undefined) return null;
-  const before = toText(source, value, format);
+  const before = toComparedText(source, value, format);
   // An unchecked checkbox is stored as an absent value, but it still carries the meaning of 0 or "no".
   const becomesUnchecked = target?.type === 'checkbox' && parseBoolean(before) === false;
   if (!target || (newValue === undefined && !becomesUnchecked)) {
     return { outcome: 'cleared', before, after: null };
   }
-  const after = toText(target, newValue, format);
+  const after = toComparedText(target, newValue, format);
   return { outcome: after === before ? 'kept' : 'changed', before, after };
 }
 

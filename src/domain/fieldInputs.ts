@@ -50,8 +50,3 @@ export function getInputError(
 ): string | undefined {
   return getValueError(field, parseInputValue(field, input, format));
 }
-
-export function areInputsEqual(first: InputValue, second: InputValue): boolean {
-  if (first === second || (isEmptyValue(first) && isEmptyValue(second))) return true;
-  return Array.isArray(first) && JSON.stringify(first) === JSON.stringify(second);
-}

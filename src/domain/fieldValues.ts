@@ -5,7 +5,7 @@ import type { FieldValue, RecordValues } from '@/types/record';
 import { FIELD_TYPE_DEFINITIONS, isImageField, isSecretField } from './fieldTypes';
 import type { TextFormat } from './fieldTypes/definition';
 
-type ValueField = Pick<FieldDefinition, 'type' | 'options'>;
+export type ValueField = Pick<FieldDefinition, 'type' | 'options'>;
 
 export function isEmptyValue(value: unknown): boolean {
   return (
@@ -15,6 +15,11 @@ export function isEmptyValue(value: unknown): boolean {
     value === false ||
     (Array.isArray(value) && value.length === 0)
   );
+}
+
+export function areValuesEqual(first: FieldValue | undefined, second: FieldValue | undefined): boolean {
+  if (first === second || (isEmptyValue(first) && isEmptyValue(second))) return true;
+  return Array.isArray(first) && JSON.stringify(first) === JSON.stringify(second);
 }
 
 /** Returns the stored value for `text`: undefined when it is empty, null when it does not fit `field`. */
@@ -31,6 +36,11 @@ export function parseValue(
 /** Returns text that `parseValue` reads back as `value`. It exposes secrets. */
 export function serializeValue(field: ValueField, value: FieldValue | undefined, format: TextFormat): string {
   return value === undefined ? '' : FIELD_TYPE_DEFINITIONS[field.type].serialize(value, format);
+}
+
+/** Like `serializeValue`, but lists choices without escaping the separators inside them. */
+export function toPlainText(field: ValueField, value: FieldValue | undefined, format: TextFormat): string {
+  return Array.isArray(value) ? value.join(', ') : serializeValue(field, value, format);
 }
 
 /** Returns display text, with secrets masked. */

@@ -4,16 +4,10 @@ import type { Field } from '@/types/field';
 import type { LibrarySchema } from '@/types/library';
 import type { RecordDraft, RecordValues } from '@/types/record';
 
-import {
-  areInputsEqual,
-  getInputError,
-  getInputText,
-  type InputValue,
-  parseInputValue,
-  toInputValue,
-} from './fieldInputs';
+import { getInputError, getInputText, type InputValue, parseInputValue, toInputValue } from './fieldInputs';
 import { isDateField } from './fieldTypes';
 import type { TextFormat } from './fieldTypes/definition';
+import { areValuesEqual } from './fieldValues';
 import { combineDayAndTime, toDateTimeValue, toDayValue } from './values/dates';
 
 /** Input values by field id. */
@@ -66,7 +60,7 @@ export function listChangedFieldIds(
   inputs: RecordInputs,
   baseInputs: RecordInputs,
 ): string[] {
-  return fields.filter(({ id }) => !areInputsEqual(inputs[id], baseInputs[id])).map(({ id }) => id);
+  return fields.filter(({ id }) => !areValuesEqual(inputs[id], baseInputs[id])).map(({ id }) => id);
 }
 
 function buildInputSchema(field: Field, format: TextFormat): yup.Schema {

@@ -75,6 +75,7 @@ test.each<[FieldType, FieldValue | undefined, FieldType, FieldValue | undefined]
   ['number', 2, 'checkbox', undefined],
   ['multiChoice', ['yes', 'Red'], 'singleChoice', 'yes'],
   ['singleChoice', 'Salt, pepper', 'multiChoice', ['Salt, pepper']],
+  ['multiChoice', ['Salt, pepper', 'Red'], 'text', 'Salt, pepper, Red'],
   ['image', ['photo'], 'text', undefined],
   ['text', 'photo', 'image', undefined],
   ['secret', 'hunter2', 'text', 'hunter2'],
@@ -89,4 +90,10 @@ test('date to dateTime keeps the day', () => {
 
 test('text to number uses the decimal separator of the locale', () => {
   expect(convert('93,5', 'text', 'number', GERMAN)).toBe(93.5);
+});
+
+test('number to multiChoice does not split at a decimal comma', () => {
+  const target = buildField('multiChoice', { options: ['1', '5', '1,5'] });
+
+  expect(convertValue(1.5, buildField('number'), target, GERMAN)).toEqual(['1,5']);
 });
