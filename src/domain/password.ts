@@ -2,7 +2,7 @@ import * as yup from 'yup';
 
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@/constants/limits';
 
-import { countCodePoints } from './text';
+import { countCodePoints, truncateText } from './text';
 
 export const passwordSchema = yup
   .string()
@@ -25,7 +25,9 @@ const FAIR_BIT_COUNT = 45;
 const STRONG_BIT_COUNT = 70;
 
 /** A rough estimate, in which repeats, runs such as `1234`, years and the commonest words add almost nothing. */
-export function getPasswordStrength(password: string): PasswordStrength {
+export function getPasswordStrength(typedText: string): PasswordStrength {
+  // The search for repeats is quadratic, and pasted text can be of any length.
+  const password = truncateText(typedText, MAX_PASSWORD_LENGTH);
   const reducedPassword = password.replace(COMMON_WORD_PATTERN, '0').replace(/(.{2,}?)\1+/g, '$1');
   const codePoints = Array.from(reducedPassword, (character) => character.codePointAt(0) ?? 0);
   const effectiveLength = codePoints.filter(

@@ -14,7 +14,11 @@ export function exceedsLength(text: string, maxCodePoints: number): boolean {
 }
 
 export function truncateText(text: string, maxCodePoints: number): string {
-  return text.length > maxCodePoints ? Array.from(text).slice(0, maxCodePoints).join('') : text;
+  if (text.length <= maxCodePoints) return text;
+  // A code point is at most two code units, so the rest of a long text need not be split.
+  return Array.from(text.slice(0, 2 * maxCodePoints))
+    .slice(0, maxCodePoints)
+    .join('');
 }
 
 /** Removes case differences. The result is stored, so it must not depend on the device's locale. */

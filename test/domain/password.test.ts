@@ -10,3 +10,7 @@ test.each([
 ])('rates %s as %s', (password, expectedStrength) => {
   expect(getPasswordStrength(password)).toBe(expectedStrength);
 });
+
+test('ignores the characters past the maximum length', () => {
+  expect(getPasswordStrength(`${'a'.repeat(64)}x7!Qm2#vL plum ladder fjord`)).toBe('weak');
+});

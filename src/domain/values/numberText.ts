@@ -10,6 +10,8 @@ const AMBIGUOUS_NUMBER_PATTERN = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 // Bank statements write (4.50) or 4,50-. Without a separator, (2019) is more often a year or a footnote.
 const ACCOUNTING_NEGATIVE_PATTERN = /^\(([\d' ]+[.,][\d.,]*\d)\)$|^([\d' ]+[.,][\d.,]*\d)-$/;
 const MIN_GROUPED_DIGIT_COUNT = 5;
+/** Longer than any float written in full. It bounds the quadratic search for trailing zeros. */
+const MAX_NUMBER_TEXT_LENGTH = 500;
 
 /** Maps the digits, signs and separators of other keyboards to ASCII. */
 function normalizeSymbols(text: string): string {
@@ -60,6 +62,7 @@ export function parseNumber(text: string, separators: NumberSeparators): number 
   const isPlain = text.length <= MAX_SIGNIFICANT_DIGITS && PLAIN_DECIMAL_PATTERN.test(text);
   if (isPlain && separators.decimalSeparator === '.') return Number(text);
 
+  if (text.length > MAX_NUMBER_TEXT_LENGTH) return null;
   const match = NUMBER_PATTERN.exec(normalizeNumberText(text));
   if (!match) return null;
   const [, sign = '', digitText = '', exponent = ''] = match;

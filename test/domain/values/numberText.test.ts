@@ -93,3 +93,7 @@ test.each([
 ])('detectDecimalSeparator(%s) is %s', (text, expectedResult) => {
   expect(detectDecimalSeparator(text)).toBe(expectedResult);
 });
+
+test('rejects text that is longer than any number', () => {
+  expect(parseNumber(`1.${'0'.repeat(100_000)}`, ENGLISH)).toBeNull();
+});
