@@ -1,6 +1,6 @@
 import type { Field } from '@/types/field';
 import type { EditedField, EditedOption } from '@/types/libraryForm';
-import type { FieldValue, RecordDraft, RecordValues } from '@/types/record';
+import type { FieldValue, RecordValues } from '@/types/record';
 import type { Filter } from '@/types/viewState';
 
 import { convertValue } from './conversion';
@@ -9,6 +9,7 @@ import type { TextFormat } from './fieldTypes/definition';
 import { listAttachmentIds, setValue, toStringList } from './fieldValues';
 import { toFieldDefinition } from './libraryForm';
 import { normalizeFieldDefinition } from './libraryValidation';
+import { type EditorDraft, removeInvalidInputs } from './recordDraft';
 
 /** A change to one stored field that can affect its values. */
 export interface FieldConversion {
@@ -87,19 +88,16 @@ export function convertValues(values: RecordValues, conversions: readonly FieldC
 }
 
 export function convertDraft(
-  draft: RecordDraft,
+  draft: EditorDraft,
   conversions: readonly FieldConversion[],
   newFields: readonly Field[],
-): RecordDraft {
+): EditorDraft {
   const values = convertValues(draft.values, conversions);
   const photoIds = listAttachmentIds(newFields, values);
-  const invalidInputs = Object.entries(draft.invalidInputs).filter(
-    ([fieldId]) => !conversions.some(({ source }) => source.id === fieldId),
-  );
+  const convertedFieldIds = conversions.map(({ source }) => source.id);
   return {
-    ...draft,
+    ...removeInvalidInputs(draft, convertedFieldIds),
     values,
-    invalidInputs: Object.fromEntries(invalidInputs),
     newPhotos: draft.newPhotos.filter((photo) => photoIds.includes(photo.id)),
   };
 }

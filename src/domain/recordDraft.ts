@@ -53,6 +53,17 @@ export function addPhotoToDraft(draft: EditorDraft, { fieldId, photo }: FieldPho
   };
 }
 
+/** Removes the invalid inputs of `fieldIds`, so that a saved record displays its stored values for them again. */
+export function removeInvalidInputs(draft: EditorDraft, fieldIds: readonly string[]): EditorDraft {
+  const isRetained = (fieldId: string): boolean =>
+    !(fieldIds.includes(fieldId) && fieldId in draft.invalidInputs);
+  return {
+    ...draft,
+    invalidInputs: Object.fromEntries(Object.entries(draft.invalidInputs).filter(([id]) => isRetained(id))),
+    changedFieldIds: draft.changedFieldIds?.filter(isRetained),
+  };
+}
+
 interface DraftRestoration {
   draft: EditorDraft;
   fields: readonly Field[];

@@ -8,7 +8,7 @@ import {
 import type { Tables } from '@/repositories/tables';
 import type { DisplayRecord } from '@/types/record';
 
-import { readLibrary, runWrite } from './access';
+import { loadUnlockedLibrary, readLibrary, runWrite } from './access';
 import type { ServiceContext } from './context';
 import { getPhotoPath } from './photoFiles';
 import { addPhotoUris } from './recordQueries';
@@ -63,5 +63,8 @@ export function saveDraft(context: ServiceContext, draft: EditorDraft): Promise<
 }
 
 export function discardDraft(context: ServiceContext, { libraryId, recordId }: DraftKey): Promise<void> {
-  return runWrite(context, (tables) => tables.drafts.delete(libraryId, recordId));
+  return runWrite(context, async (tables) => {
+    await loadUnlockedLibrary(context, tables, libraryId);
+    await tables.drafts.delete(libraryId, recordId);
+  });
 }

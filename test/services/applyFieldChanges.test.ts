@@ -1,11 +1,11 @@
 import { LibraryLockedError, TaskCancelledError } from '@/domain/errors';
 import { BLANK_FIELD, toEditedField } from '@/domain/libraryForm';
+import type { EditorDraft } from '@/domain/recordDraft';
 import { DEFAULT_VIEW_STATE } from '@/domain/viewState';
 import { deleteRecords, restoreRecords } from '@/services/deletedRecords';
 import { applyFieldChanges } from '@/services/fieldChanges';
 import { getLibrarySchema } from '@/services/libraries';
 import { saveViewState } from '@/services/viewStates';
-import type { RecordDraft } from '@/types/record';
 import type { Filter } from '@/types/viewState';
 
 import {
@@ -31,7 +31,7 @@ const saveFilter = (libraryId: string, filter: Filter) =>
   saveViewState(context, libraryId, { ...DEFAULT_VIEW_STATE, filters: [filter] });
 const getStoredFilters = async (libraryId: string) =>
   (await context.repository.read((tables) => tables.viewStates.get(libraryId)))?.filters;
-const saveDraft = (libraryId: string, draft: Partial<RecordDraft>) =>
+const saveDraft = (libraryId: string, draft: Partial<EditorDraft>) =>
   context.repository.write((tables) =>
     tables.drafts.save({ libraryId, recordId: null, values: {}, invalidInputs: {}, newPhotos: [], ...draft }),
   );
@@ -211,6 +211,16 @@ describe('drafts', () => {
     await applyFieldChanges(context, library.id, editFields(library, { Width: { type: 'date' } }));
 
     expect((await getDraft(library.id))?.invalidInputs).toEqual(heightInput);
+  });
+
+  test('does not count a dropped invalid input as a change, which would clear the saved value', async () => {
+    const library = await createTestLibrary(context, { fields: { Width: 'number' } });
+    const fieldId = library.getField('Width').id;
+    await saveDraft(library.id, { invalidInputs: { [fieldId]: '1x' }, changedFieldIds: [fieldId] });
+
+    await applyFieldChanges(context, library.id, editFields(library, { Width: { type: 'text' } }));
+
+    expect((await getDraft(library.id))?.changedFieldIds).toEqual([]);
   });
 
   test('deletes the new photos of a removed field only', async () => {

@@ -102,3 +102,12 @@ test('reports consecutive failed writes once', async () => {
 
   expect(onError).toHaveBeenCalledTimes(1);
 });
+
+test('rejects discarding a draft while the library is locked', async () => {
+  const context = await createTestContext();
+  const library = await createTestLibrary(context, { password: 'abcd' });
+
+  const discard = discardDraft(context, { libraryId: library.id, recordId: null });
+
+  await expect(discard).rejects.toThrow(LibraryLockedError);
+});
