@@ -2,15 +2,15 @@ import type { Field } from '@/types/field';
 import type { Locale } from '@/types/locale';
 import type { RecordValues } from '@/types/record';
 
-import { FIELD_TYPE_DEFINITIONS, isImageField } from './fieldTypes';
+import { FIELD_TYPE_DEFINITIONS } from './fieldTypes';
 import { formatValue } from './fieldValues';
 import {
   type FilledField,
   findTitleField,
   formatSummaryText,
   getRecordTitle,
+  listDetailFields,
   listFilledFields,
-  SUMMARY_FIELD_COUNT,
 } from './recordSummary';
 import { foldForSearch } from './text';
 
@@ -138,8 +138,7 @@ export function buildSearchExcerpt(
     return { title, details: listSnippets(listFilledFields(fields, values), hiddenWords, words, locale) };
   }
 
-  const subtitle = listFilledFields(fields.slice(0, SUMMARY_FIELD_COUNT), values)
-    .filter(({ field }) => field !== titleField && !isImageField(field))
+  const subtitle = listDetailFields(fields, values)
     .map((filledField) => formatSummaryText(filledField, locale))
     .join(' · ');
   return { title, details: subtitle === '' ? [] : [[{ text: subtitle, isMatch: false }]] };

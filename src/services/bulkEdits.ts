@@ -1,35 +1,17 @@
 import { UserFacingError } from '@/domain/errors';
-import { findField, getValueError, isEmptyValue, setValue } from '@/domain/fieldValues';
-import { RECORD_BATCH_SIZE } from '@/repositories/recordTable';
-import type { StoredLibrary } from '@/repositories/sql';
-import type { Tables } from '@/repositories/tables';
-import type { FieldValue, RecordKey, StoredRecord } from '@/types/record';
-import { splitIntoBatches } from '@/utils/collections';
+import { areValuesEqual, findField, getValueError, isEmptyValue, setValue } from '@/domain/fieldValues';
+import type { FieldValue, RecordKey } from '@/types/record';
 
 import { writeLibrary } from './access';
 import { getNextTimestamp, getTimestamp, type ServiceContext } from './context';
+import { forEachSelectedBatch } from './recordBatches';
 import { insertRecordCopies } from './recordCopies';
-import { reportProgress, type TaskControl } from './task';
+import type { TaskControl } from './task';
 
 export interface FieldAssignment {
   fieldId: string;
   /** Undefined clears the field. */
   value: FieldValue | undefined;
-}
-
-/** Visits the records in insertion order, which is also their order on disk. */
-async function forEachSelectedBatch(
-  tables: Tables,
-  storedLibrary: StoredLibrary,
-  keys: readonly RecordKey[],
-  control: TaskControl,
-  visitBatch: (records: StoredRecord[]) => Promise<void>,
-): Promise<void> {
-  const batches = splitIntoBatches(Array.from(Float64Array.from(keys).sort()), RECORD_BATCH_SIZE);
-  for (const [batchIndex, batchKeys] of batches.entries()) {
-    reportProgress(control, batchIndex, batches.length);
-    await visitBatch(await tables.records.getByKeys(storedLibrary, batchKeys));
-  }
 }
 
 /** Sets one field of each record, in one transaction. A record that already has the value keeps its `updatedAt`. */
@@ -48,10 +30,9 @@ export function setFieldValue(
     const message = getValueError(field, value);
     if (message !== undefined) throw new UserFacingError(message);
 
-    const valueJson = JSON.stringify(value);
-    await forEachSelectedBatch(tables, storedLibrary, keys, control, (records) => {
+    await forEachSelectedBatch(context, tables, storedLibrary, keys, control, (records) => {
       const changedRecords = records
-        .filter((record) => JSON.stringify(record.values[field.id]) !== valueJson)
+        .filter((record) => !areValuesEqual(record.values[field.id], value))
         .map((record) => ({
           ...record,
           values: setValue(record.values, field.id, value),
@@ -72,7 +53,7 @@ export function duplicateRecords(
   return writeLibrary(context, libraryId, async (tables, storedLibrary) => {
     const timestamp = getTimestamp(context);
     const copyIds: string[] = [];
-    await forEachSelectedBatch(tables, storedLibrary, keys, control, async (records) => {
+    await forEachSelectedBatch(context, tables, storedLibrary, keys, control, async (records) => {
       const sources = records.map((record) => ({ ...record, createdAt: timestamp, updatedAt: timestamp }));
       const copies = await insertRecordCopies(context, tables, storedLibrary, sources);
       copyIds.push(...copies.map((copy) => copy.id));

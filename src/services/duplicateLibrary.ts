@@ -8,7 +8,7 @@ import type { RecordValues } from '@/types/record';
 import { writeLibrary } from './access';
 import type { ServiceContext } from './context';
 import { insertLibrary } from './libraries';
-import { visitRecordBatches } from './recordBatches';
+import { forEachRecordBatch } from './recordBatches';
 import { insertRecordCopies } from './recordCopies';
 import type { TaskControl } from './task';
 
@@ -83,7 +83,7 @@ export function duplicateLibrary(
     const copy = await insertLibrary(context, tables, definition);
     const fieldMap: FieldMap = new Map(original.fields.map((field, index) => [field.id, copy.fields[index]]));
     if (includesRecords) {
-      await visitRecordBatches(context, tables, original, control, async (records) => {
+      await forEachRecordBatch(context, tables, original, control, async (records) => {
         const mappedRecords = records
           .filter((record) => record.deletedAt === null)
           .map((record) => ({ ...record, values: mapValues(record.values, fieldMap) }));

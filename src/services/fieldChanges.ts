@@ -15,7 +15,7 @@ import {
 import { isImageField } from '@/domain/fieldTypes';
 import { findField, listAttachmentIds } from '@/domain/fieldValues';
 import { ALL_RECORDS } from '@/domain/filters';
-import { toLibraryDefinition } from '@/domain/libraryForm';
+import { toLibraryDefinition, toLibraryForm } from '@/domain/libraryForm';
 import { assertValid, libraryDefinitionSchema } from '@/domain/libraryValidation';
 import { canSuggestOptions, suggestOptions } from '@/domain/optionSuggestions';
 import { normalizeLibraryViews, normalizeViewState } from '@/domain/viewState';
@@ -26,7 +26,7 @@ import type { LibraryForm } from '@/types/libraryForm';
 
 import { readLibrary, writeLibrary } from './access';
 import { getNextTimestamp, type ServiceContext } from './context';
-import { visitRecordBatches } from './recordBatches';
+import { forEachRecordBatch } from './recordBatches';
 import type { TaskControl } from './task';
 
 /** Returns the options that hold a stored field's values when it becomes `targetType`. */
@@ -58,7 +58,7 @@ export function previewFieldChanges(
 
     const tallies = conversions.map((conversion) => ({ conversion, impact: createFieldImpact(conversion) }));
     const deletedRecordIds = new Set<string>();
-    await visitRecordBatches(context, tables, storedLibrary, control, (records) => {
+    await forEachRecordBatch(context, tables, storedLibrary, control, (records) => {
       for (const { conversion, impact } of tallies) {
         for (const record of records) {
           const change = getValueChange(conversion, record.values[conversion.source.id], locale);
@@ -81,7 +81,7 @@ function convertRecords(
   control: TaskControl,
 ): Promise<void> {
   const losesPhotos = conversions.some(({ source }) => isImageField(source));
-  return visitRecordBatches(context, tables, newLibrary, control, async (records) => {
+  return forEachRecordBatch(context, tables, newLibrary, control, async (records) => {
     const convertedRecords = records.flatMap((record) => {
       const values = convertValues(record.values, conversions);
       return values === record.values ? [] : { ...record, values };
@@ -115,6 +115,8 @@ export function applyFieldChanges(
 ): Promise<void> {
   return writeLibrary(context, libraryId, async (tables, { library, fields: storedFields }) => {
     assertValid(libraryDefinitionSchema, toLibraryDefinition(form));
+    // A new `updatedAt` would make unedited, stale fields win a merge.
+    if (JSON.stringify(form) === JSON.stringify(toLibraryForm({ library, fields: storedFields }))) return;
     const fields = buildFields(libraryId, form.fields);
     const updatedAt = getNextTimestamp(context, library.updatedAt);
     const newLibrary = await tables.libraries.save(

@@ -91,20 +91,21 @@ export async function renameLibrary(context: ServiceContext, libraryId: string, 
   assertValid(libraryNameSchema, name);
   await commitChange(context, libraryId, async (tables) => {
     const { library } = await loadLibrary(tables, libraryId);
+    if (library.name === name.trim()) return;
     const updatedAt = getNextTimestamp(context, library.updatedAt);
     await tables.libraries.update({ ...library, name: name.trim(), updatedAt });
   });
 }
 
+/** `updatedAt` stays the same: it decides whose fields win a merge, and a view setting must not. */
 export function updateLibraryViews(
   context: ServiceContext,
   libraryId: string,
   changes: Partial<LibraryViewSettings>,
 ): Promise<void> {
-  return writeLibrary(context, libraryId, (tables, { library, fields }) => {
-    const updatedAt = getNextTimestamp(context, library.updatedAt);
-    return tables.libraries.update(normalizeLibraryViews({ ...library, ...changes, updatedAt }, fields));
-  });
+  return writeLibrary(context, libraryId, (tables, { library, fields }) =>
+    tables.libraries.update(normalizeLibraryViews({ ...library, ...changes }, fields)),
+  );
 }
 
 export function reorderLibraries(context: ServiceContext, libraryIds: readonly string[]): Promise<void> {

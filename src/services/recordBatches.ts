@@ -1,13 +1,15 @@
 import { ALL_RECORDS } from '@/domain/filters';
+import { RECORD_BATCH_SIZE } from '@/repositories/recordTable';
 import type { StoredLibrary } from '@/repositories/sql';
 import type { Tables } from '@/repositories/tables';
-import type { StoredRecord } from '@/types/record';
+import type { RecordKey, StoredRecord } from '@/types/record';
+import { splitIntoBatches } from '@/utils/collections';
 
 import type { ServiceContext } from './context';
 import { createProgressCounter, type TaskControl } from './task';
 
 /** Visits every record, including soft-deleted ones, with a progress report and a cancellation check per batch. */
-export async function visitRecordBatches(
+export async function forEachRecordBatch(
   context: ServiceContext,
   tables: Tables,
   storedLibrary: StoredLibrary,
@@ -22,4 +24,21 @@ export async function visitRecordBatches(
     await visitBatch(records);
     await addProgress(records.length);
   });
+}
+
+/** Like `forEachRecordBatch`, for `keys` only. It visits them in insertion order, which is their order on disk. */
+export async function forEachSelectedBatch(
+  context: ServiceContext,
+  tables: Tables,
+  storedLibrary: StoredLibrary,
+  keys: readonly RecordKey[],
+  control: TaskControl,
+  visitBatch: (records: StoredRecord[]) => Promise<void>,
+): Promise<void> {
+  const addProgress = createProgressCounter(context, control, keys.length);
+  await addProgress(0);
+  for (const batchKeys of splitIntoBatches(Array.from(Float64Array.from(keys).sort()), RECORD_BATCH_SIZE)) {
+    await visitBatch(await tables.records.getByKeys(storedLibrary, batchKeys));
+    await addProgress(batchKeys.length);
+  }
 }

@@ -2,13 +2,16 @@ import { assertValid } from '@/domain/libraryValidation';
 import { passwordSchema } from '@/domain/password';
 
 import { writeLibrary } from '../access';
-import { getNextTimestamp, type ServiceContext } from '../context';
+import type { ServiceContext } from '../context';
 import { getLibrary } from '../libraries';
 import { startUnlockSession } from './lockSession';
 import { verifyPassword } from './passwordCheck';
 import { type DerivedLock, deriveLock, generateLockSalt } from './passwordHash';
 
-/** Replaces the lock whose hash is `expectedLockHash`; a null `newLock` removes it. */
+/**
+ * Replaces the lock whose hash is `expectedLockHash`; a null `newLock` removes it.
+ * `updatedAt` stays the same: a merge uses it to choose the fields, never the lock.
+ */
 function replaceLock(
   context: ServiceContext,
   libraryId: string,
@@ -21,7 +24,6 @@ function replaceLock(
       ...library,
       lockHash: newLock?.lockHash ?? null,
       lockSalt: newLock?.lockSalt ?? null,
-      updatedAt: getNextTimestamp(context, library.updatedAt),
     });
     if (!newLock) return tables.backupKeys.delete(libraryId);
     await tables.backupKeys.save(libraryId, context.platform.base64.encode(newLock.backupKey));
