@@ -11,7 +11,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACING } from '@/constants/tokens';
 import { useLocale } from '@/contexts/ServicesContext';
 import { formatDay } from '@/domain/values/dates';
-import { type CalendarState, useCalendar } from '@/hooks/useCalendar';
+import { type CalendarState, useCalendar } from '@/hooks/calendar/useCalendar';
 import type { RecordQuery } from '@/types/viewState';
 import { formatEntryCount } from '@/utils/phrases';
 

@@ -16,7 +16,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZES, SPACING, TRANSITION_DURATION_MS } from '@/constants/tokens';
 import { addMonths, formatCalendarMonth, formatMonthName, getMonthOfDay } from '@/domain/calendar';
-import type { CalendarState } from '@/hooks/useCalendar';
+import type { CalendarState } from '@/hooks/calendar/useCalendar';
 
 import { MonthGrid } from './MonthGrid';
 import { MonthPickerSheet } from './MonthPickerSheet';

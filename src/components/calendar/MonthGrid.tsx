@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/tokens';
 import { useLocale } from '@/contexts/ServicesContext';
 import { formatCalendarMonth, getMonthOfDay, listWeekdayNames, listWeeks } from '@/domain/calendar';
-import type { CalendarState } from '@/hooks/useCalendar';
+import type { CalendarState } from '@/hooks/calendar/useCalendar';
 
 import { DayCell } from './DayCell';
 

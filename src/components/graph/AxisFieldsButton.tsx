@@ -12,7 +12,7 @@ import { useLibrary } from '@/contexts/LibraryContext';
 import { useServiceContext } from '@/contexts/ServicesContext';
 import { isDateField, isNumberField } from '@/domain/fieldTypes';
 import { useAction } from '@/hooks/useAction';
-import { useGraphTitle } from '@/hooks/useGraphTitle';
+import { useGraphTitle } from '@/hooks/graph/useGraphTitle';
 import { updateLibraryViews } from '@/services/libraries';
 
 const AXES = [

@@ -10,7 +10,7 @@ import { SIZES, SPACING } from '@/constants/tokens';
 import { useLocale } from '@/contexts/ServicesContext';
 import type { NumberStatistics } from '@/domain/statistics';
 import { formatNumber } from '@/domain/values/numberText';
-import { useGraph } from '@/hooks/useGraph';
+import { useGraph } from '@/hooks/graph/useGraph';
 import type { RecordCriteria } from '@/types/viewState';
 import { formatInteger } from '@/utils/phrases';
 

@@ -11,7 +11,7 @@ import {
   findNearestPoint,
 } from '@/domain/graph/layout';
 import { describeGraph, describePoint, type GraphModel } from '@/domain/graph/model';
-import { useGraphTitle } from '@/hooks/useGraphTitle';
+import { useGraphTitle } from '@/hooks/graph/useGraphTitle';
 import type { RecordKey } from '@/types/record';
 
 import { ChartDrawing } from './ChartDrawing';

@@ -12,7 +12,7 @@ import { THEMES } from '@/constants/themes';
 import { SPACING } from '@/constants/tokens';
 import { useLibrary } from '@/contexts/LibraryContext';
 import { ThemeContext } from '@/contexts/ThemeContext';
-import { usePhotoGestures } from '@/hooks/usePhotoGestures';
+import { usePhotoGestures } from '@/hooks/photos/usePhotoGestures';
 
 import { PhotoCounter } from './PhotoCounter';
 

@@ -9,7 +9,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Icon } from '@/components/ui/Icon';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { SPACING } from '@/constants/tokens';
-import { useLibrarySearch } from '@/hooks/useLibrarySearch';
+import { useLibrarySearch } from '@/hooks/search/useLibrarySearch';
 import { formatCount, formatEntryCount, formatLibraryCount } from '@/utils/phrases';
 
 import { type SearchActions, SearchGroupCard } from './SearchGroupCard';

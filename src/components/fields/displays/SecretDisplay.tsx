@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { SECRET_MASK } from '@/domain/fieldTypes/textTypes';
-import { useCopy } from '@/hooks/useCopy';
+import { useCopy } from '@/hooks/fields/useCopy';
 import { useReveal } from '@/hooks/useReveal';
 
 import type { FieldDisplayProps } from '../fieldProps';

@@ -11,7 +11,7 @@ import { UserFacingError } from '@/domain/errors';
 import { formatValue } from '@/domain/fieldValues';
 import { buildLink, type LinkType } from '@/domain/values/links';
 import { useAction } from '@/hooks/useAction';
-import { useCopy } from '@/hooks/useCopy';
+import { useCopy } from '@/hooks/fields/useCopy';
 
 import type { FieldDisplayProps } from '../fieldProps';
 import { DisplayRow } from './DisplayRow';

@@ -9,7 +9,7 @@ import { Tag } from '@/components/ui/Tag';
 import { useLocale } from '@/contexts/ServicesContext';
 import { formatValue, toStringList } from '@/domain/fieldValues';
 import { formatDateTime, formatDay } from '@/domain/values/dates';
-import { useCopy } from '@/hooks/useCopy';
+import { useCopy } from '@/hooks/fields/useCopy';
 
 import type { FieldDisplayProps } from '../fieldProps';
 import { DisplayRow } from './DisplayRow';

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { PasswordField } from '@/components/ui/PasswordField';
-import { useCopy } from '@/hooks/useCopy';
+import { useCopy } from '@/hooks/fields/useCopy';
 
 import { type FieldInputProps, getTextFieldProps } from '../fieldProps';
 import { PasswordGeneratorSheet } from './PasswordGeneratorSheet';

@@ -4,7 +4,7 @@ import { copySecret, copyText } from '@/services/clipboard';
 import { showSnackbar } from '@/stores/snackbarStore';
 import type { FieldDefinition } from '@/types/field';
 
-import { useAction } from './useAction';
+import { useAction } from '../useAction';
 
 /** Returns a function that copies a value of `field` and confirms it. */
 export function useCopy(field: FieldDefinition): (text: string) => void {

@@ -11,10 +11,10 @@ import { getRecordsByKeys } from '@/services/recordQueries';
 import type { RecordKey } from '@/types/record';
 import type { GraphRange, RecordCriteria } from '@/types/viewState';
 
-import { useAction } from './useAction';
-import { useLibraryQuery } from './useServiceQuery';
-import { useToday } from './useToday';
-import { useViewState } from './useViewState';
+import { useAction } from '../useAction';
+import { useLibraryQuery } from '../useServiceQuery';
+import { useToday } from '../useToday';
+import { useViewState } from '../useViewState';
 
 export interface GraphState {
   /** Undefined while it loads, and null when the range has too few points. */

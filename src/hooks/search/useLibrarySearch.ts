@@ -7,9 +7,9 @@ import { listLibraries } from '@/services/libraries';
 import { hasPassword } from '@/services/locks/lockSession';
 import { searchLibraries, type SearchResults } from '@/services/search';
 
-import { getAppQueryKey } from './queryClient';
-import { useDebouncedValue } from './useDebouncedValue';
-import { useAppQuery } from './useServiceQuery';
+import { getAppQueryKey } from '../queryClient';
+import { useDebouncedValue } from '../useDebouncedValue';
+import { useAppQuery } from '../useServiceQuery';
 
 const SEARCH_DELAY_MS = 150;
 const PREVIOUS_RESULTS_TIMEOUT_MS = 400;

@@ -5,8 +5,8 @@ import { updateLibraryScreenState, useLibraryScreenState } from '@/stores/librar
 import type { RecordKey } from '@/types/record';
 import type { RecordQuery } from '@/types/viewState';
 
-import { useLibraryQuery } from './useServiceQuery';
-import { useToday } from './useToday';
+import { useLibraryQuery } from '../useServiceQuery';
+import { useToday } from '../useToday';
 
 export interface CalendarState {
   today: string;
