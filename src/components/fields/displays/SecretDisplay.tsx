@@ -4,16 +4,15 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { SECRET_MASK } from '@/domain/fieldTypes/textTypes';
-import { useCopy } from '@/hooks/fields/useCopy';
 import { useReveal } from '@/hooks/useReveal';
 
+import { CopyButton } from '../CopyButton';
 import type { FieldDisplayProps } from '../fieldProps';
 import { SecretText } from '../SecretText';
 import { DisplayRow } from './DisplayRow';
 
 export function SecretDisplay({ field, value }: FieldDisplayProps): ReactElement {
   const { isRevealed, toggleReveal } = useReveal();
-  const copyValue = useCopy(field);
   const secret = String(value);
   return (
     <DisplayRow
@@ -26,12 +25,7 @@ export function SecretDisplay({ field, value }: FieldDisplayProps): ReactElement
             label={`${isRevealed ? 'Hide' : 'Show'} ${field.label}`}
             onPress={toggleReveal}
           />
-          <IconButton
-            variant="round"
-            icon="content-copy"
-            label={`Copy ${field.label}`}
-            onPress={() => copyValue(secret)}
-          />
+          <CopyButton field={field} text={secret} />
         </>
       }
     >

@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { Stars } from '@/components/ui/Stars';
 import { Tag } from '@/components/ui/Tag';
 import { useLocale } from '@/contexts/ServicesContext';
 import { formatValue, toStringList } from '@/domain/fieldValues';
 import { formatDateTime, formatDay } from '@/domain/values/dates';
-import { useCopy } from '@/hooks/fields/useCopy';
 
+import { CopyButton } from '../CopyButton';
 import type { FieldDisplayProps } from '../fieldProps';
 import { DisplayRow } from './DisplayRow';
 
@@ -24,20 +23,9 @@ export function PlainDisplay({ field, value }: FieldDisplayProps): ReactElement 
 }
 
 export function TextDisplay({ field, value }: FieldDisplayProps): ReactElement {
-  const copyValue = useCopy(field);
   const text = String(value);
   return (
-    <DisplayRow
-      label={field.label}
-      actions={
-        <IconButton
-          variant="round"
-          icon="content-copy"
-          label={`Copy ${field.label}`}
-          onPress={() => copyValue(text)}
-        />
-      }
-    >
+    <DisplayRow label={field.label} actions={<CopyButton field={field} text={text} />}>
       <AppText selectable>{text}</AppText>
     </DisplayRow>
   );

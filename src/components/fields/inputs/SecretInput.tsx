@@ -3,15 +3,14 @@ import { Keyboard } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { PasswordField } from '@/components/ui/PasswordField';
-import { useCopy } from '@/hooks/fields/useCopy';
 
+import { CopyButton } from '../CopyButton';
 import { type FieldInputProps, getTextFieldProps } from '../fieldProps';
 import { PasswordGeneratorSheet } from './PasswordGeneratorSheet';
 
 export function SecretInput(props: FieldInputProps): ReactElement {
   const { field, onChange } = props;
   const fieldProps = getTextFieldProps(props);
-  const copyValue = useCopy(field);
   const [isGeneratorVisible, setIsGeneratorVisible] = useState(false);
 
   const openGenerator = (): void => {
@@ -26,13 +25,7 @@ export function SecretInput(props: FieldInputProps): ReactElement {
         hidesLength
         trailing={
           <>
-            <IconButton
-              variant="muted"
-              icon="content-copy"
-              label={`Copy ${field.label}`}
-              isDisabled={fieldProps.value === ''}
-              onPress={() => copyValue(fieldProps.value)}
-            />
+            <CopyButton variant="muted" field={field} text={fieldProps.value} />
             <IconButton
               variant="muted"
               icon="auto-awesome"
