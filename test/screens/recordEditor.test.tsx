@@ -21,6 +21,19 @@ test('saves 93,5 as 93.5 in German', async () => {
   expect(await listValues()).toEqual([{ Weight: 93.5 }]);
 });
 
+test('focuses the first keyboard field of a new record, also after a date field', async () => {
+  await launchLibrary({ fields: { Day: 'date', Weight: 'number', Note: 'text' } }, NEW_ENTRY);
+
+  expect(screen.getByLabelText('Weight')).toHaveProp('autoFocus', true);
+  expect(screen.getByLabelText('Note')).toHaveProp('autoFocus', false);
+});
+
+test('focuses no field of an existing record', async () => {
+  await launchLibrary({ records: [{ Name: 'Old name' }] }, ['Old name', 'Edit']);
+
+  expect(screen.getByLabelText('Name')).toHaveProp('autoFocus', false);
+});
+
 test('displays how a number with a grouping separator is read', async () => {
   await launchLibrary({ fields: { Weight: 'number' } }, NEW_ENTRY, GERMAN);
 

@@ -17,7 +17,7 @@ import { EditorField } from './EditorField';
 interface EditorFieldsProps {
   form: RecordForm;
   fieldFocus: FieldFocus;
-  /** Opens the keyboard on the first keyboard field, if that is the first field or a required one. */
+  /** True for a new record without a draft, whose first keyboard field takes the focus. */
   isBlank: boolean;
 }
 
@@ -38,13 +38,13 @@ export function EditorFields({ form, fieldFocus, isBlank }: EditorFieldsProps): 
 
   return (
     <>
-      {fields.map((field, index) => (
+      {fields.map((field) => (
         <EditorField
           key={field.id}
           field={field}
           value={form.inputs[field.id]}
           error={form.errors[field.id]}
-          autoFocus={isBlank && field === keyboardFields[0] && (index === 0 || field.required)}
+          autoFocus={isBlank && field === keyboardFields[0]}
           nextFieldId={keyboardFields.find(({ position }) => position > field.position)?.id}
           fieldFocus={fieldFocus}
           setInput={form.setInput}
