@@ -57,5 +57,9 @@ export interface InlineDatePickerProps {
 
 /** Android opens system dialogs; iOS supplies a view, which the app displays in a bottom sheet. */
 export type DatePicker =
-  | { kind: 'dialog'; open(mode: DatePickerMode, value: Date): Promise<Date | null> }
+  | {
+      kind: 'dialog';
+      /** Aborting `signal` dismisses the dialog. */
+      open(mode: DatePickerMode, value: Date, signal: AbortSignal): Promise<Date | null>;
+    }
   | { kind: 'inline'; View: ComponentType<InlineDatePickerProps> };

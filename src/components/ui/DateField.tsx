@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { usePlatform } from '@/contexts/ServicesContext';
@@ -44,6 +44,10 @@ export function DateField({ mode, value, onChange, ...fieldProps }: DateFieldPro
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { icon, placeholder, style, format, toValue } = MODES[mode];
 
+  // A system dialog is outside the React tree, so it would otherwise stay on screen after a relock.
+  const dialogControllerRef = useRef<AbortController | null>(null);
+  useEffect(() => () => dialogControllerRef.current?.abort(), []);
+
   const applyDate = (date: Date | null): void => {
     setIsSheetVisible(false);
     // Confirming the same minute keeps the recorded offset, and the seconds that Android's dialog zeroes.
@@ -54,7 +58,11 @@ export function DateField({ mode, value, onChange, ...fieldProps }: DateFieldPro
   const openPicker = (): void => {
     Keyboard.dismiss();
     const date = value === undefined ? new Date(clock.getTimeMs()) : toLocalDate(value);
-    if (datePicker.kind === 'dialog') return void datePicker.open(mode, date).then(applyDate);
+    if (datePicker.kind === 'dialog') {
+      dialogControllerRef.current = new AbortController();
+      void datePicker.open(mode, date, dialogControllerRef.current.signal).then(applyDate);
+      return;
+    }
     setSheetDate(date);
     setIsSheetVisible(true);
   };

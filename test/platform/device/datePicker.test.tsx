@@ -3,6 +3,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { toDayValue } from '@/domain/values/dates';
 import { datePicker } from '@/platform/device/datePicker';
@@ -15,7 +16,7 @@ import { describeOnPlatform } from './deviceTestSupport';
 jest.mock('@react-native-community/datetimepicker', () =>
   jest.requireActual('react-native').Platform.OS === 'ios'
     ? jest.requireActual('@react-native-community/datetimepicker')
-    : { DateTimePickerAndroid: { open: jest.fn() } },
+    : { DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() } },
 );
 
 const INITIAL_DATE = new Date(2024, 0, 1, 8, 30);
@@ -33,7 +34,7 @@ describeOnPlatform('android', () => {
       else if (response === 'error') dialog.onError?.(new Error('Not attached to an activity'));
       else dialog.onValueChange?.({ nativeEvent: { timestamp: response.getTime(), utcOffset: 0 } }, response);
     });
-    return { result: await datePicker.open(mode, INITIAL_DATE), dialogs };
+    return { result: await datePicker.open(mode, INITIAL_DATE, new AbortController().signal), dialogs };
   }
 
   test('returns the result of one dialog in date mode', async () => {
@@ -65,6 +66,32 @@ describeOnPlatform('android', () => {
     const { result } = await openDialogs('dateTime', responses);
 
     expect(result).toBeNull();
+  });
+
+  function abortOpenDialog(appStatus: 'active' | 'background') {
+    if (datePicker.kind !== 'dialog') throw new Error(`Unexpected picker: kind=${datePicker.kind}`);
+    jest.mocked(DateTimePickerAndroid.open).mockReset();
+    jest.mocked(DateTimePickerAndroid.dismiss).mockReset().mockResolvedValue(true);
+    const controller = new AbortController();
+    void datePicker.open('date', INITIAL_DATE, controller.signal);
+    AppState.currentState = appStatus;
+    controller.abort();
+  }
+
+  test('dismisses the dialog when its signal aborts', () => {
+    abortOpenDialog('active');
+
+    expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('date');
+  });
+
+  test('defers a dismissal in the background until the app resumes', () => {
+    abortOpenDialog('background');
+    expect(DateTimePickerAndroid.dismiss).not.toHaveBeenCalled();
+
+    AppState.currentState = 'active';
+    jest.mocked(AppState.addEventListener).mock.lastCall![1]('active');
+
+    expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('date');
   });
 
   test('allows the years 1 to 9999', async () => {
