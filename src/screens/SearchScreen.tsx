@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { SearchContent } from '@/components/search/SearchContent';
@@ -8,20 +8,9 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SPACING } from '@/constants/tokens';
 import type { ScreenProps } from '@/navigation/routes';
-import { updateLibraryScreenState } from '@/stores/libraryScreenStore';
 
 export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElement {
   const [searchText, setSearchText] = useState('');
-
-  const openRecord = (libraryId: string, recordId: string): void => {
-    Keyboard.dismiss();
-    navigation.navigate('RecordDetail', { libraryId, recordId });
-  };
-  const openLibrary = (libraryId: string): void => {
-    Keyboard.dismiss();
-    updateLibraryScreenState(libraryId, { searchText, activeView: 'list' });
-    navigation.navigate('Library', { libraryId });
-  };
 
   return (
     <Screen
@@ -38,7 +27,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
       }
     >
       <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.content}>
-        <SearchContent searchText={searchText} onOpenRecord={openRecord} onOpenLibrary={openLibrary} />
+        <SearchContent searchText={searchText} />
       </KeyboardAvoidingView>
     </Screen>
   );

@@ -1,4 +1,8 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
+
+import { DEFAULT_VIEW_STATE } from '@/domain/viewState';
+import { saveViewState } from '@/services/viewStates';
 
 import {
   getControl,
@@ -26,7 +30,11 @@ async function launchWithLibraries() {
     name: 'Shopping',
     records: ['Milk', 'Tea 1', 'Tea 2', 'Tea 3', 'Tea 4', 'Decaf'].map((name) => ({ Name: name })),
   });
-  await createTestLibrary(context, { name: 'Vault', records: [{ Name: 'Cafeteria card' }], password: 'abcd' });
+  await createTestLibrary(context, {
+    name: 'Vault',
+    records: [{ Name: 'Cafeteria card' }],
+    password: 'abcd',
+  });
   return launchApp(context.platform);
 }
 
@@ -78,6 +86,29 @@ test('Show all opens the library with the search text', async () => {
   expect(listControlNames(/^(Tea|Milk)/).sort()).toEqual(['Tea 1', 'Tea 2', 'Tea 3', 'Tea 4']);
 });
 
+describe('Show all in a library whose stored filter hides matches', () => {
+  beforeEach(async () => {
+    const context = await createTestContext();
+    const records = ['Tea 1', 'Tea 2', 'Tea 3', 'Tea 4'].map((name) => ({ Name: name }));
+    const library = await createTestLibrary(context, { records });
+    const filter = { fieldId: library.getField('Name').id, op: 'contains' as const, value: '1' };
+    await saveViewState(context, library.id, { ...DEFAULT_VIEW_STATE, filters: [filter] });
+    await launchApp(context.platform);
+    await searchFor('tea');
+    await pressControl('Show all 4 in Items');
+  });
+
+  test('reports the number of hidden matches', () => {
+    expect(screen.getByText('Your filters hide 3 of the matches.')).toBeVisible();
+  });
+
+  test('lists every match after Clear filters', async () => {
+    await pressControl('Clear filters');
+
+    expect(listControlNames(/^Tea/)).toHaveLength(4);
+  });
+});
+
 test('a match only in a locked library displays the empty state and the lock note', async () => {
   await launchWithLibraries();
 
@@ -98,6 +129,18 @@ test('a relock removes results before the search runs again', async () => {
 
   expect(getRenderedText()).not.toMatch(/eteria|Vault, 1 match/);
   expect(screen.getByText('2 entries in 2 libraries')).toBeVisible();
+});
+
+test('a relock behind an opened result removes its records from the query cache', async () => {
+  const platform = await launchWithLibraries();
+  await unlockVault();
+  await searchFor('caf');
+  await pressControl('Cafeteria card');
+
+  await sendToBackgroundAndReturn(platform);
+
+  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props;
+  expect(JSON.stringify(client.getQueriesData({}))).not.toContain('Cafeteria card');
 });
 
 test('a slow earlier search does not replace a newer one', async () => {

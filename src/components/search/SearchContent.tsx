@@ -10,11 +10,12 @@ import { Icon } from '@/components/ui/Icon';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { SPACING } from '@/constants/tokens';
 import { useLibrarySearch } from '@/hooks/search/useLibrarySearch';
+import { useSearchNavigation } from '@/hooks/search/useSearchNavigation';
 import { formatCount, formatEntryCount, formatLibraryCount } from '@/utils/phrases';
 
-import { type SearchActions, SearchGroupCard } from './SearchGroupCard';
+import { SearchGroupCard } from './SearchGroupCard';
 
-interface SearchContentProps extends SearchActions {
+interface SearchContentProps {
   searchText: string;
 }
 
@@ -32,8 +33,9 @@ function LockedLibrariesNote({ libraryCount }: { libraryCount: number }): ReactE
   );
 }
 
-export function SearchContent({ searchText, ...actions }: SearchContentProps): ReactElement {
+export function SearchContent({ searchText }: SearchContentProps): ReactElement {
   const { results, lockedLibraryCount, error, refetch } = useLibrarySearch(searchText);
+  const searchNavigation = useSearchNavigation(searchText);
   const lockedNote = <LockedLibrariesNote libraryCount={lockedLibraryCount} />;
 
   if (searchText.trim() === '') {
@@ -69,7 +71,7 @@ export function SearchContent({ searchText, ...actions }: SearchContentProps): R
       {...RECORD_LIST_PROPS}
       data={results.groups}
       keyExtractor={({ library }) => library.id}
-      renderItem={({ item }) => <SearchGroupCard group={item} words={results.words} {...actions} />}
+      renderItem={({ item }) => <SearchGroupCard group={item} words={results.words} {...searchNavigation} />}
       ListHeaderComponent={
         <AppText aria-live="polite" variant="secondary" color="onSurfaceVariant" style={styles.total}>
           {`${formatEntryCount(matchCount)} in ${formatLibraryCount(results.groups.length)}`}

@@ -7,27 +7,18 @@ import { LibraryTile } from '@/components/ui/IconTile';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZES, SPACING } from '@/constants/tokens';
+import type { SearchNavigation } from '@/hooks/search/useSearchNavigation';
 import type { SearchGroup } from '@/services/search';
 import { formatCount, formatInteger } from '@/utils/phrases';
 
 import { SearchResultRow } from './SearchResultRow';
 
-export interface SearchActions {
-  onOpenRecord: (libraryId: string, recordId: string) => void;
-  onOpenLibrary: (libraryId: string) => void;
-}
-
-interface SearchGroupCardProps extends SearchActions {
+interface SearchGroupCardProps extends SearchNavigation {
   group: SearchGroup;
   words: readonly string[];
 }
 
-export function SearchGroupCard({
-  group,
-  words,
-  onOpenRecord,
-  onOpenLibrary,
-}: SearchGroupCardProps): ReactElement {
+export function SearchGroupCard({ group, words, openRecord, openGroup }: SearchGroupCardProps): ReactElement {
   const { library, fields, matchCount, records } = group;
   const countText = formatCount(matchCount, 'match', 'matches');
   const showAllText = `Show all ${formatInteger(matchCount)}`;
@@ -49,13 +40,13 @@ export function SearchGroupCard({
             fields={fields}
             values={record.values}
             words={words}
-            onPress={() => onOpenRecord(library.id, record.id)}
+            onPress={() => openRecord(library.id, record.id)}
           />
         ))}
         {matchCount > records.length && (
           <Touchable
             aria-label={`${showAllText} in ${library.name}`}
-            onPress={() => onOpenLibrary(library.id)}
+            onPress={() => openGroup(group)}
             style={styles.showAll}
           >
             <AppText variant="labelStrong" color="primary">

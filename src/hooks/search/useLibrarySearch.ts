@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useServiceContext } from '@/contexts/ServicesContext';
@@ -24,11 +25,13 @@ export interface LibrarySearch {
 
 export function useLibrarySearch(searchText: string): LibrarySearch {
   const context = useServiceContext();
+  const queryClient = useQueryClient();
   const isFocused = useIsFocused();
   const debouncedText = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
   // A result belongs to its text's query key, so a slow earlier search cannot replace a newer one.
+  const queryKey = getAppQueryKey('search', debouncedText);
   const { data, error, refetch, isPlaceholderData } = useQuery({
-    queryKey: getAppQueryKey('search', debouncedText),
+    queryKey,
     queryFn: ({ signal }) => searchLibraries(context, debouncedText, { signal }),
     placeholderData: keepPreviousData,
     // Behind an opened result, each save would otherwise wait for a search of every library.
@@ -44,12 +47,19 @@ export function useLibrarySearch(searchText: string): LibrarySearch {
       .filter(({ library }) => hasPassword(library) && !lockStates[library.id]?.unlockedUntil)
       .map(({ library }) => library.id),
   );
+  const unlockedResults = data && {
+    ...data,
+    groups: data.groups.filter(({ library }) => !lockedIds.has(library.id)),
+  };
+
+  // Behind an opened result the search does not run again, so the cache would keep the locked records.
+  const hasLockedRecords = !isPlaceholderData && data?.groups.length !== unlockedResults?.groups.length;
+  useEffect(() => {
+    if (hasLockedRecords) queryClient.setQueryData(queryKey, unlockedResults);
+  });
 
   return {
-    results:
-      data && data.words.length > 0 && !isSlow
-        ? { ...data, groups: data.groups.filter(({ library }) => !lockedIds.has(library.id)) }
-        : undefined,
+    results: unlockedResults?.words.length && !isSlow ? unlockedResults : undefined,
     lockedLibraryCount: lockedIds.size,
     error,
     refetch,
