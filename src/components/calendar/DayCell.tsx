@@ -63,7 +63,7 @@ export function DayCell({ day, recordCount, isToday, isSelected, onSelect }: Day
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  cell: { alignItems: 'center', padding: 1 },
+  cell: { alignItems: 'center', paddingVertical: 1, paddingHorizontal: 2 },
   face: {
     width: '100%',
     maxWidth: SIZES.touchTarget,

@@ -1,12 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -14,15 +9,15 @@ import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
-import { SIZES, SPACING, TRANSITION_DURATION_MS } from '@/constants/tokens';
+import { SIZES, SPACING } from '@/constants/tokens';
 import { addMonths, formatCalendarMonth, formatMonthName, getMonthOfDay } from '@/domain/calendar';
 import type { CalendarState } from '@/hooks/calendar/useCalendar';
+import { useMonthSwipe } from '@/hooks/calendar/useMonthSwipe';
 
 import { MonthGrid } from './MonthGrid';
 import { MonthPickerSheet } from './MonthPickerSheet';
 
-const SWIPE_DISTANCE = 48;
-const SLIDE_DISTANCE = 90;
+const MIN_GRID_WIDTH = 7 * SIZES.touchTarget;
 /** Below this window width, divided by the font scale, a long month name does not fit beside the buttons. */
 const MIN_WIDTH_FOR_LONG_TITLE = 375;
 
@@ -33,37 +28,12 @@ export function MonthCard(calendar: CalendarState): ReactElement {
   const month = getMonthOfDay(selectedDay);
   const title = formatCalendarMonth(month);
   const shortTitle = `${formatMonthName(month.month, 'short')} ${month.year}`;
-
-  const offset = useSharedValue(0);
-  const slideStyle = useAnimatedStyle(() => ({
-    opacity: Math.max(0.2, 1 - Math.abs(offset.get()) / (SLIDE_DISTANCE * 2)),
-    transform: [{ translateX: offset.get() }],
-  }));
-  const slideIn = (startOffset: number): void =>
-    offset.set(
-      withSequence(
-        withTiming(startOffset, { duration: 0 }),
-        withTiming(0, { duration: TRANSITION_DURATION_MS }),
-      ),
-    );
-  const stepMonth = (step: 1 | -1): void => {
-    const newMonth = addMonths(month, step);
-    if (newMonth) selectMonth(newMonth);
-    slideIn(newMonth ? step * SLIDE_DISTANCE : offset.get());
-  };
-  const swipeGesture = Gesture.Pan()
-    .withTestId('month-swipe')
-    .runOnJS(true)
-    .activeOffsetX([-SPACING.md, SPACING.md])
-    .failOffsetY([-SPACING.lg, SPACING.lg])
-    .onUpdate(({ translationX }) => offset.set(translationX))
-    .onEnd(({ translationX }, isCompleted) => {
-      if (isCompleted && Math.abs(translationX) >= SWIPE_DISTANCE) stepMonth(translationX < 0 ? 1 : -1);
-      else slideIn(translationX);
-    });
+  const { swipeGesture, slideStyle, stepMonth } = useMonthSwipe(month, selectMonth);
+  // On a narrow screen the card extends into the margins, so that each day is a full touch target.
+  const missingWidth = MIN_GRID_WIDTH - (width - 2 * SPACING.lg);
 
   return (
-    <Card isPadded={false} style={styles.card}>
+    <Card isPadded={false} style={[styles.card, missingWidth > 0 && { marginHorizontal: -missingWidth / 2 }]}>
       <View style={styles.header}>
         <Touchable
           aria-label={`${title}, choose a month`}
@@ -109,8 +79,8 @@ export function MonthCard(calendar: CalendarState): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.xs, paddingBottom: SPACING.sm },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  card: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: SPACING.xs },
   titleButton: {
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
