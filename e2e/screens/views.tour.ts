@@ -28,7 +28,7 @@ test('Calendar and its month picker', async ({ page, inspectScreen }) => {
   await inspectScreen('calendar-error');
 });
 
-test('Graph, its trend line and its fields', async ({ page, inspectScreen }) => {
+test('Graph, its trend line and a selected point', async ({ page, inspectScreen }) => {
   await openPreview(page, 'demo');
   await openLibrary(page, 'Weight log');
   await pressControls(page, 'Graph', 'Trend');
@@ -39,9 +39,6 @@ test('Graph, its trend line and its fields', async ({ page, inspectScreen }) => 
   await page.getByRole('img', { name: /^Line graph/ }).click();
   await expect(getControl(page, /open entry$/)).toBeVisible();
   await inspectScreen('graph-selected-point');
-
-  await pressControls(page, /choose fields$/);
-  await inspectScreen('graph-fields');
 });
 
 test('Graph and Summary with long values', async ({ page, inspectScreen }) => {
@@ -64,6 +61,13 @@ test('Graph and Summary with long values', async ({ page, inspectScreen }) => {
   await pressControls(page, 'Library menu', 'Summary');
   await expect(page.getByText('Nothing to add up')).toBeVisible();
   await inspectScreen('summary-empty');
+});
+
+test('choosing the fields of a graph', async ({ page, inspectScreen }) => {
+  await openPreview(page, 'edge');
+  await openLibrary(page, 'Fifty fields');
+  await pressControls(page, 'Graph', /choose fields$/);
+  await inspectScreen('graph-fields');
 });
 
 test('Summary, loading and failed', async ({ page, inspectScreen }) => {

@@ -9,7 +9,7 @@ import { getLibraryIcon } from '@/constants/libraryIcons';
 import { SPACING } from '@/constants/tokens';
 import { useLibrary } from '@/contexts/LibraryContext';
 
-import { AxisFieldsButton } from './AxisFieldsButton';
+import { GraphTitle } from './GraphTitle';
 
 interface EmptyGraphCardProps {
   /** Absent when the range "All" would not draw a graph either. */
@@ -20,14 +20,14 @@ export function EmptyGraphCard({ onShowAll }: EmptyGraphCardProps): ReactElement
   const { hue } = getLibraryIcon(useLibrary().library.icon);
   return (
     <Card style={styles.card}>
-      <AxisFieldsButton />
+      <GraphTitle />
       <View style={styles.content}>
         <IconTile name="show-chart" hue={hue} size={64} />
         <AppText role="heading" variant="title" align="center" style={styles.text}>
           Add at least two dated entries to draw a graph
         </AppText>
         <AppText variant="secondary" color="onSurfaceVariant" align="center" style={styles.text}>
-          {onShowAll ? 'There are older entries outside this range.' : 'Each one needs a date and a number.'}
+          {onShowAll ? 'Other entries are outside this range.' : 'Each one needs a date and a number.'}
         </AppText>
         {onShowAll && <Button isCompact variant="secondary" label="Show all" onPress={onShowAll} />}
       </View>

@@ -14,7 +14,7 @@ import { formatNumber } from '@/domain/values/numberText';
 import type { RecordKey } from '@/types/record';
 import type { GraphRange } from '@/types/viewState';
 
-import { AxisFieldsButton } from './AxisFieldsButton';
+import { GraphTitle } from './GraphTitle';
 import { RANGE_LABELS } from './graphRanges';
 import { LineChart } from './LineChart';
 
@@ -60,7 +60,7 @@ export function GraphCard({ model, range, onToggleTrend, onOpenRecord }: GraphCa
   return (
     <Card style={styles.card}>
       <View style={styles.titleRow}>
-        <AxisFieldsButton />
+        <GraphTitle />
         <View style={styles.trendSwitch}>
           <Chip
             role="switch"
@@ -75,7 +75,12 @@ export function GraphCard({ model, range, onToggleTrend, onOpenRecord }: GraphCa
       </View>
       <View style={styles.valueRow}>
         <View accessible role="group" aria-label={`Latest: ${latestValue}`} style={styles.latestValue}>
-          <AppText variant={latestValue.length > MAX_DISPLAY_VALUE_LENGTH ? 'title' : 'display'}>{latestValue}</AppText>
+          <AppText
+            variant={latestValue.length > MAX_DISPLAY_VALUE_LENGTH ? 'title' : 'display'}
+            maxFontSizeMultiplier={1.4}
+          >
+            {latestValue}
+          </AppText>
         </View>
         <ChangeBadge model={model} range={range} />
       </View>

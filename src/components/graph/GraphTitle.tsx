@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
@@ -20,8 +20,8 @@ const AXES = [
   { setting: 'graphXFieldId', title: 'Date along the bottom', isEligible: isDateField },
 ] as const;
 
-/** The graph's title, which opens a sheet for choosing its two fields. */
-export function AxisFieldsButton(): ReactElement {
+/** The graph's title, which opens a sheet for choosing its fields when the library has alternatives. */
+export function GraphTitle(): ReactElement {
   const context = useServiceContext();
   const action = useAction();
   const title = useGraphTitle();
@@ -37,16 +37,22 @@ export function AxisFieldsButton(): ReactElement {
     );
   };
 
+  const titleText = (
+    <AppText variant="label" color="onSurfaceVariant" numberOfLines={2} style={styles.title}>
+      {title}
+    </AppText>
+  );
+  const hasAlternatives = AXES.some(({ isEligible }) => fields.filter(isEligible).length > 1);
+  if (!hasAlternatives) return <View style={styles.row}>{titleText}</View>;
+
   return (
     <>
       <Touchable
         aria-label={`${title}, choose fields`}
         onPress={() => setIsSheetVisible(true)}
-        style={styles.button}
+        style={styles.row}
       >
-        <AppText variant="label" color="onSurfaceVariant" numberOfLines={2} style={styles.title}>
-          {title}
-        </AppText>
+        {titleText}
         <Icon name="arrow-drop-down" />
       </Touchable>
       <BottomSheet title="Graph fields" isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)}>
@@ -68,6 +74,6 @@ export function AxisFieldsButton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: SIZES.touchTarget, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  row: { minHeight: SIZES.touchTarget, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   title: { flexShrink: 1 },
 });
