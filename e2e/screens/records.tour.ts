@@ -109,3 +109,17 @@ test('long text, and an entry that is loading or unreadable', async ({ page, ins
   await expect(getControl(page, 'Save')).toBeVisible();
   await inspectScreen('editor-long-text');
 });
+
+test('deleting an entry, and opening one that no longer exists', async ({ page, inspectScreen }) => {
+  await openPreview(page, 'demo');
+  await openLibrary(page, 'Hikes');
+  await pressControls(page, 'Sunset Ridge', 'Entry menu', 'Delete');
+  await expect(getControl(page, 'Cancel')).toBeVisible();
+  await inspectScreen('entry-deletion');
+  // The list keeps the deleted entry until it can be read again.
+  await setFault(page, 'slowReads');
+  await pressControls(page, 'Delete', 'Sunset Ridge');
+  await setFault(page, 'none');
+  await expect(page.getByText('This entry is no longer here')).toBeVisible();
+  await inspectScreen('entry-missing');
+});

@@ -93,6 +93,19 @@ test('clears a copied secret after 60 seconds, also when its screen has closed',
   expect(platform.effects.clipboardText).toBe('');
 });
 
+test('hides the copy confirmation on a relock', async () => {
+  const options = {
+    fields: { Name: 'text', Code: 'secret' } as const,
+    records: [{ Name: TITLE, Code: '0042' }],
+  };
+  const { platform } = await launchLibrary({ ...options, password: 'abcd' }, [TITLE, 'Copy Code']);
+  expect(screen.getByText(/^Code copied/)).toBeVisible();
+
+  await sendToBackgroundAndReturn(platform);
+
+  expect(screen.queryByText(/^Code copied/)).toBeNull();
+});
+
 test('opens the viewer at the tapped photo', async () => {
   await openDetail();
 

@@ -36,6 +36,7 @@ export function RecordDetail({ record }: { record: DisplayRecord }): ReactElemen
             selectable
             role="heading"
             variant="headline"
+            maxFontSizeMultiplier={1.4}
             numberOfLines={isTitleRepeated ? CLAMPED_TITLE_LINE_COUNT : undefined}
           >
             {title}

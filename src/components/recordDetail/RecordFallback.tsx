@@ -26,7 +26,7 @@ export function RecordFallback({ query }: RecordFallbackProps): ReactElement | n
     <EmptyState
       icon={{ name: 'search-off', hue: 'orange' }}
       title="This entry is no longer here"
-      message="If it was deleted lately, you can bring it back from Recently deleted, in Library settings."
+      message="If you deleted it, look in Library settings, under Recently deleted."
     >
       <Button label="Go back" onPress={() => navigation.goBack()} />
     </EmptyState>

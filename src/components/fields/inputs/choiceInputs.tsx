@@ -78,12 +78,7 @@ export function MultiChoiceInput(props: FieldInputProps): ReactElement {
           />
         )}
         {onAddOption && (
-          <IconButton
-            variant="muted"
-            icon="add"
-            label={`Add option to ${field.label}`}
-            onPress={onAddOption}
-          />
+          <Chip icon="add" label="Add" aria-label={`Add option to ${field.label}`} onPress={onAddOption} />
         )}
       </ChipGroup>
     </FormField>
