@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { openLibrary, openPreview, pressControls, typeText } from '../support/preview';
+import { openLibrary, openPreview, pressControls, typeText, unlockDemoLibrary } from '../support/preview';
 import { test } from '../support/tour';
 
 test('Unlock, a wrong password and the lockout', async ({ page, inspectScreen }) => {
@@ -27,4 +27,18 @@ test('setting a password', async ({ page, inspectScreen }) => {
   await typeText(page, 'New password', 'plum ladder');
   await pressControls(page, 'Set password');
   await inspectScreen('password-set');
+});
+
+test('changing and removing a password', async ({ page, inspectScreen }) => {
+  await openPreview(page, 'demo');
+  await openLibrary(page, 'Passwords');
+  await unlockDemoLibrary(page);
+  await pressControls(page, 'Library menu', 'Library settings', 'Change password');
+  await inspectScreen('password-change');
+
+  await pressControls(page, 'Close', 'Remove password');
+  await typeText(page, 'Current password', 'wrong');
+  await pressControls(page, 'Remove password');
+  await expect(page.getByText('4 tries')).toBeVisible();
+  await inspectScreen('password-remove');
 });

@@ -1,7 +1,5 @@
-import { useFormik } from 'formik';
 import { type ReactElement, useRef } from 'react';
 import type { TextInput } from 'react-native';
-import * as yup from 'yup';
 
 import { PasswordStrengthMeter } from '@/components/locks/PasswordStrengthMeter';
 import { Button } from '@/components/ui/Button';
@@ -13,11 +11,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SummaryCard } from '@/components/ui/SummaryCard';
 import { useLibrary } from '@/contexts/LibraryContext';
-import { useServiceContext } from '@/contexts/ServicesContext';
-import { passwordSchema } from '@/domain/password';
-import { usePasswordAttempt } from '@/hooks/usePasswordAttempt';
+import { usePasswordForm } from '@/hooks/locks/usePasswordForm';
 import type { PasswordMode, ScreenProps } from '@/navigation/routes';
-import { changePassword, removePassword, setPassword } from '@/services/locks/passwords';
 import { showSnackbar } from '@/stores/snackbarStore';
 
 const SET_TEXTS = {
@@ -41,46 +36,17 @@ const MODE_TEXTS: Record<PasswordMode, typeof SET_TEXTS> = {
   },
 };
 
-const newPasswordSchema = yup.object({
-  newPassword: passwordSchema,
-  repeatedPassword: yup
-    .string()
-    .test(
-      'match',
-      'The two passwords are different',
-      (text, { resolve }) => text === resolve(yup.ref('newPassword')),
-    ),
-});
-
 export function LibraryPasswordScreen({ navigation, route }: ScreenProps<'LibraryPassword'>): ReactElement {
   const { mode } = route.params;
   const { title, subtitle, successMessage } = MODE_TEXTS[mode];
-  const context = useServiceContext();
   const { library } = useLibrary();
   const newPasswordRef = useRef<TextInput>(null);
   const repeatedPasswordRef = useRef<TextInput>(null);
-  const needsCurrentPassword = mode === 'change' || mode === 'remove';
-  const needsNewPassword = mode !== 'remove';
-
-  const attempt = usePasswordAttempt(library.id);
-  const form = useFormik({
-    initialValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
-    validationSchema: needsNewPassword ? newPasswordSchema : undefined,
-    onSubmit: ({ currentPassword, newPassword }) =>
-      attempt.submit(
-        needsCurrentPassword ? currentPassword : newPassword,
-        async () => {
-          if (mode === 'remove') await removePassword(context, library.id, currentPassword);
-          else if (mode === 'change') await changePassword(context, library.id, currentPassword, newPassword);
-          else await setPassword(context, library.id, newPassword);
-          if (navigation.isFocused()) navigation.goBack();
-          showSnackbar({ text: successMessage });
-        },
-        'That couldn’t be saved, so the lock is unchanged. Try again.',
-      ),
+  const form = usePasswordForm(mode, () => {
+    if (navigation.isFocused()) navigation.goBack();
+    showSnackbar({ text: successMessage });
   });
-  const errors = form.submitCount > 0 ? form.errors : {};
-  const submitForm = (): void => void form.submitForm();
+  const { needsCurrentPassword, needsNewPassword, errors, submitForm } = form;
 
   return (
     <Screen header={<Header title={title} leading="close" />}>
@@ -91,10 +57,10 @@ export function LibraryPasswordScreen({ navigation, route }: ScreenProps<'Librar
             autoFocus
             label="Current password"
             value={form.values.currentPassword}
-            error={attempt.error}
+            error={errors.currentPassword}
             enterKeyHint={needsNewPassword ? 'next' : 'done'}
             submitBehavior="submit"
-            onChangeText={form.handleChange('currentPassword')}
+            onChangeText={form.createChangeHandler('currentPassword')}
             onSubmitEditing={needsNewPassword ? () => newPasswordRef.current?.focus() : submitForm}
           />
         )}
@@ -108,7 +74,7 @@ export function LibraryPasswordScreen({ navigation, route }: ScreenProps<'Librar
               error={errors.newPassword}
               enterKeyHint="next"
               submitBehavior="submit"
-              onChangeText={form.handleChange('newPassword')}
+              onChangeText={form.createChangeHandler('newPassword')}
               onSubmitEditing={() => repeatedPasswordRef.current?.focus()}
             />
             <PasswordStrengthMeter password={form.values.newPassword} />
@@ -118,7 +84,7 @@ export function LibraryPasswordScreen({ navigation, route }: ScreenProps<'Librar
               value={form.values.repeatedPassword}
               error={errors.repeatedPassword}
               enterKeyHint="done"
-              onChangeText={form.handleChange('repeatedPassword')}
+              onChangeText={form.createChangeHandler('repeatedPassword')}
               onSubmitEditing={submitForm}
             />
             <Notice
@@ -128,12 +94,7 @@ export function LibraryPasswordScreen({ navigation, route }: ScreenProps<'Librar
             />
           </>
         )}
-        <Button
-          label={title}
-          isBusy={attempt.action.isPending}
-          isDisabled={needsCurrentPassword && attempt.hasLockout}
-          onPress={submitForm}
-        />
+        <Button label={title} isBusy={form.isSaving} isDisabled={form.hasLockout} onPress={submitForm} />
         {mode === 'suggest' && (
           <Button label="Not now" variant="text" isCompact onPress={() => navigation.goBack()} />
         )}
