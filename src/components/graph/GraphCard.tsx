@@ -14,8 +14,8 @@ import { formatNumber } from '@/domain/values/numberText';
 import type { RecordKey } from '@/types/record';
 import type { GraphRange } from '@/types/viewState';
 
-import { GraphTitle } from './GraphTitle';
 import { RANGE_LABELS } from './graphRanges';
+import { GraphTitle } from './GraphTitle';
 import { LineChart } from './LineChart';
 
 interface GraphCardProps {

@@ -11,8 +11,8 @@ import { SIZES } from '@/constants/tokens';
 import { useLibrary } from '@/contexts/LibraryContext';
 import { useServiceContext } from '@/contexts/ServicesContext';
 import { isDateField, isNumberField } from '@/domain/fieldTypes';
-import { useAction } from '@/hooks/useAction';
 import { useGraphTitle } from '@/hooks/graph/useGraphTitle';
+import { useAction } from '@/hooks/useAction';
 import { updateLibraryViews } from '@/services/libraries';
 
 const AXES = [

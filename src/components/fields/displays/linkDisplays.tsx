@@ -10,8 +10,8 @@ import { createStylesHook } from '@/contexts/ThemeContext';
 import { UserFacingError } from '@/domain/errors';
 import { formatValue } from '@/domain/fieldValues';
 import { buildLink, type LinkType } from '@/domain/values/links';
-import { useAction } from '@/hooks/useAction';
 import { useCopy } from '@/hooks/fields/useCopy';
+import { useAction } from '@/hooks/useAction';
 
 import type { FieldDisplayProps } from '../fieldProps';
 import { DisplayRow } from './DisplayRow';
