@@ -56,10 +56,13 @@ export function previewFieldChanges(
     const conversions = planFieldConversions(storedLibrary.fields, form.fields, locale);
     if (conversions.length === 0) return { impacts: [], deletedRecordCount: 0 };
 
-    const tallies = conversions.map((conversion) => ({ conversion, impact: createFieldImpact(conversion) }));
+    const conversionImpacts = conversions.map((conversion) => ({
+      conversion,
+      impact: createFieldImpact(conversion),
+    }));
     const deletedRecordIds = new Set<string>();
     await forEachRecordBatch(context, tables, storedLibrary, control, (records) => {
-      for (const { conversion, impact } of tallies) {
+      for (const { conversion, impact } of conversionImpacts) {
         for (const record of records) {
           const change = getValueChange(conversion, record.values[conversion.source.id], locale);
           if (!change) continue;
@@ -68,7 +71,10 @@ export function previewFieldChanges(
         }
       }
     });
-    return { impacts: tallies.map(({ impact }) => impact), deletedRecordCount: deletedRecordIds.size };
+    return {
+      impacts: conversionImpacts.map(({ impact }) => impact),
+      deletedRecordCount: deletedRecordIds.size,
+    };
   });
 }
 

@@ -1,8 +1,7 @@
-import type { FieldDefinition } from '@/types/field';
 import type { FieldValue } from '@/types/record';
 
 import { isSecretField } from '../fieldTypes';
-import { parseValue } from '../fieldValues';
+import { parseValue, type ValueField } from '../fieldValues';
 import { unescapeFormula } from './cellText';
 import { STEP_SIZE, type Steps } from './steps';
 import type { CsvColumn } from './table';
@@ -14,12 +13,10 @@ import {
   listTextFormats,
 } from './textFormats';
 
-type ValueField = Pick<FieldDefinition, 'type' | 'options'>;
-
 export interface ColumnValues {
   /** The result of `parseValue` for each of the column's `cells`. */
   values: (FieldValue | null | undefined)[];
-  hasMisfit: boolean;
+  hasInvalidCell: boolean;
   /** Present when the cells do not settle their convention, whether or not the user has chosen one. */
   ambiguity: Ambiguity | undefined;
 }
@@ -36,7 +33,7 @@ function* parseCells(
   column: CsvColumn,
   field: ValueField,
   chosenConvention: Convention | undefined,
-  stopsAtMisfit: boolean,
+  stopsAtInvalidCell: boolean,
 ): Steps<ColumnValues> {
   const results = resultsByColumn.get(column) ?? new Map<string, ColumnValues>();
   resultsByColumn.set(column, results);
@@ -47,12 +44,12 @@ function* parseCells(
   const texts = listTexts(column, field);
   const { convention, ambiguity } = yield* detectConvention(texts, field.type);
   const format = getTextFormat(ambiguity ? (chosenConvention ?? ambiguity.conventions[0]) : convention);
-  const result: ColumnValues = { values: [], hasMisfit: false, ambiguity };
+  const result: ColumnValues = { values: [], hasInvalidCell: false, ambiguity };
   for (let start = 0; start < texts.length; start += STEP_SIZE) {
     const values = texts.slice(start, start + STEP_SIZE).map((text) => parseValue(field, text, format));
     result.values.push(...values);
-    result.hasMisfit ||= values.includes(null);
-    if (result.hasMisfit && stopsAtMisfit) return result;
+    result.hasInvalidCell ||= values.includes(null);
+    if (result.hasInvalidCell && stopsAtInvalidCell) return result;
     yield;
   }
   results.set(resultKey, result);
@@ -76,5 +73,5 @@ export function fitsFirstCell(column: CsvColumn, field: ValueField): boolean {
 
 /** True when every cell of `column` fits `field`. */
 export function* fitsField(column: CsvColumn, field: ValueField): Steps<boolean> {
-  return fitsFirstCell(column, field) && !(yield* parseCells(column, field, undefined, true)).hasMisfit;
+  return fitsFirstCell(column, field) && !(yield* parseCells(column, field, undefined, true)).hasInvalidCell;
 }

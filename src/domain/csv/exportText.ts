@@ -27,8 +27,8 @@ function formatCell(field: Field, value: FieldValue | undefined): string {
 }
 
 function formatRows(rows: string[][]): string {
-  const quotes = (cell: string): boolean => DELIMITER_PATTERN.test(cell);
-  return rows.length === 0 ? '' : Papa.unparse(rows, { newline: LINE_END, quotes }) + LINE_END;
+  const needsQuotes = (cell: string): boolean => DELIMITER_PATTERN.test(cell);
+  return rows.length === 0 ? '' : Papa.unparse(rows, { newline: LINE_END, quotes: needsQuotes }) + LINE_END;
 }
 
 /** Returns the start of a file. The byte order mark makes spreadsheets read it as UTF-8. */

@@ -146,7 +146,7 @@ export function* buildImportPlan(
     duplicateCount: 0,
     blockingMessage: getBlockingMessage(columns, target),
   };
-  const checkedColumns = columns.filter((column) => column.hasMisfit || column.field.required);
+  const checkedColumns = columns.filter((column) => column.hasInvalidCell || column.field.required);
   const fieldIds = columns.map((column) => column.fieldId ?? '');
   const comparedFields = listComparedFields(target?.fields ?? [], settings);
   const isDuplicate = (rowIndex: number): boolean =>

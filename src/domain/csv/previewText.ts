@@ -20,7 +20,7 @@ export interface Question {
 }
 
 function shortenText(text: string): string {
-  return truncateText(text.slice(0, 2 * MAX_SAMPLE_LENGTH), MAX_SAMPLE_LENGTH).replace(/\s+/g, ' ');
+  return truncateText(text, MAX_SAMPLE_LENGTH).replace(/\s+/g, ' ');
 }
 
 /** Joins with commas, unless the samples have their own, as 93,5 does. */

@@ -36,7 +36,7 @@ const EXPECTED_VALUES: Partial<Record<FieldType, string>> = {
   email: 'an e-mail address',
 };
 
-function describeMisfit({ column, field }: CheckedColumn, text: string): string {
+function describeInvalidCell({ column, field }: CheckedColumn, text: string): string {
   const expectedValue = EXPECTED_VALUES[field.type];
   if (expectedValue === undefined || exceedsLength(text, MAX_VALUE_LENGTH)) {
     return `${column.label} has more than ${formatInteger(MAX_VALUE_LENGTH)} characters`;
@@ -69,7 +69,7 @@ export function listRowProblems(
     const { column, field, values } = checkedColumn;
     const cellIndex = column.cellIndexes[rowIndex] ?? 0;
     if (values[cellIndex] === null) {
-      const message = describeMisfit(checkedColumn, column.texts[cellIndex] ?? '');
+      const message = describeInvalidCell(checkedColumn, column.texts[cellIndex] ?? '');
       problems.push({ lineNumber, message, isRowSkipped: field.required });
     } else if (values[cellIndex] === undefined && field.required) {
       problems.push({ lineNumber, message: `${field.label} is required, but empty`, isRowSkipped: true });

@@ -32,19 +32,19 @@ export interface ValueAxis {
 /** Abbreviates millions and above, unless the ticks are too close together to tell apart that way. */
 function formatValueTicks(values: readonly number[], locale: Locale): AxisTick[] {
   const magnitude = Math.max(...values.map(Math.abs));
-  const abbreviate = (value: number, size: number): number =>
+  const divideByUnit = (value: number, size: number): number =>
     Number((value / size).toPrecision(MAX_ABBREVIATED_DIGITS));
   const unit = UNITS.find(
     ({ size }) =>
       magnitude >= size &&
       magnitude < size * 10_000 &&
-      values.every((value) => Math.round(abbreviate(value, size) * size) === value),
+      values.every((value) => Math.round(divideByUnit(value, size) * size) === value),
   );
   return values.map((value) => ({
     value,
     label:
       unit && value !== 0
-        ? `${formatNumber(abbreviate(value, unit.size), locale)}${unit.suffix}`
+        ? `${formatNumber(divideByUnit(value, unit.size), locale)}${unit.suffix}`
         : formatNumber(Number(value.toPrecision(MAX_SIGNIFICANT_DIGITS)), locale),
   }));
 }

@@ -104,7 +104,7 @@ export function buildChartLayout(model: GraphModel, size: ChartSize, locale: Loc
   };
 }
 
-/** Drops the running sum's floating-point error, which would give a flat line an axis of its own noise. */
+/** Drops the running sum's floating-point error, which would give a flat line an axis that spans only that error. */
 function roundTrendValue(value: number): number {
   return Number(value.toPrecision(12));
 }

@@ -5,11 +5,20 @@ import { foldCase } from '../text';
 // A backslash escapes a separator or a backslash that is part of an option.
 const LIST_ITEM_PATTERN = /(?:\\[\\,;|]|[^,;|])+/g;
 
+// Converting or importing a column looks up each of its values in the same list, of up to 500 options.
+const foldedOptionsCache = new WeakMap<readonly string[], string[]>();
+
+function getFoldedOptions(options: readonly string[]): string[] {
+  const foldedOptions = foldedOptionsCache.get(options) ?? options.map(foldCase);
+  foldedOptionsCache.set(options, foldedOptions);
+  return foldedOptions;
+}
+
+/** Returns the option that equals `text`, ignoring case and surrounding spaces. */
 export function findOption(text: string, options: readonly string[]): string | undefined {
   const trimmedText = text.trim();
   if (options.includes(trimmedText)) return trimmedText;
-  const foldedText = foldCase(trimmedText);
-  return options.find((option) => foldCase(option) === foldedText);
+  return options[getFoldedOptions(options).indexOf(foldCase(trimmedText))];
 }
 
 /** Joins options so that `splitChoiceList` returns them unchanged. */

@@ -14,7 +14,7 @@ import { generateId, getTimestamp, type ServiceContext } from '../context';
 import { insertLibrary } from '../libraries';
 import { createProgressCounter, type TaskControl } from '../task';
 
-interface Destination {
+interface ImportDestination {
   storedLibrary: StoredLibrary;
   /** The field of each of the plan's columns. */
   fieldIds: string[];
@@ -27,7 +27,7 @@ function assertImportable({ blockingMessage }: ImportPlan): void {
 async function insertRecords(
   context: ServiceContext,
   tables: Tables,
-  { storedLibrary, fieldIds }: Destination,
+  { storedLibrary, fieldIds }: ImportDestination,
   { columns, rowIndexes }: ImportPlan,
   control: TaskControl,
 ): Promise<void> {
