@@ -5,13 +5,9 @@ import { useServiceContext } from '@/contexts/ServicesContext';
 import { ALL_RECORDS } from '@/domain/filters';
 import { getSearchWords } from '@/domain/text';
 import type { ServiceContext } from '@/services/context';
-import {
-  type ExportDestination,
-  type ExportOptions,
-  sendCsvFile,
-  writeCsvFile,
-} from '@/services/csv/exportRecords';
+import { type ExportOptions, sendCsvFile, writeCsvFile } from '@/services/csv/exportRecords';
 import { countRecords } from '@/services/recordQueries';
+import type { FileDestination } from '@/services/temporaryFiles';
 import { getViewState } from '@/services/viewStates';
 import { getLibraryScreenState } from '@/stores/libraryScreenStore';
 import { showSnackbar } from '@/stores/snackbarStore';
@@ -30,7 +26,7 @@ export interface CsvExport {
   scopesQuery: UseQueryResult<ExportScopes>;
   writeAction: Action;
   isPending: boolean;
-  startExport: (options: ExportOptions, destination: ExportDestination) => void;
+  startExport: (options: ExportOptions, destination: FileDestination) => void;
 }
 
 async function loadScopes(context: ServiceContext, libraryId: string): Promise<ExportScopes> {

@@ -11,17 +11,19 @@ import { splitIntoBatches } from '@/utils/collections';
 import { readLibrary } from '../access';
 import type { ServiceContext } from '../context';
 import { getLibrary } from '../libraries';
-import { runSystemDialog } from '../locks/autoLock';
 import { createProgressCounter, reportProgress, type TaskControl } from '../task';
-import { createTemporaryPath } from '../temporaryFiles';
+import {
+  createTemporaryPath,
+  deleteTemporaryFile,
+  type FileDestination,
+  sendTemporaryFile,
+} from '../temporaryFiles';
 
 export interface ExportOptions {
   /** The records to export and their order; the whole library when it is absent. */
   query?: RecordQuery;
   includesSecrets: boolean;
 }
-
-export type ExportDestination = 'shareSheet' | 'directory';
 
 const CSV_MIME_TYPE = 'text/csv';
 const WHOLE_LIBRARY: RecordQuery = { ...ALL_RECORDS, sortFieldId: null, sortDir: 'asc' };
@@ -69,7 +71,7 @@ export async function writeCsvFile(
   options: ExportOptions,
   control: TaskControl = {},
 ): Promise<FilePath> {
-  const { clock, files } = context.platform;
+  const { clock } = context.platform;
   const { name } = await getLibrary(context, libraryId);
   const path = createTemporaryPath(context, buildExportFileName(name, toDayValue(clock.getTimeMs())));
   reportProgress(control, 0, 1);
@@ -78,24 +80,16 @@ export async function writeCsvFile(
     reportProgress(control, 1, 1);
     return path;
   } catch (error) {
-    await files.delete(path);
+    await deleteTemporaryFile(context, path);
     throw error;
   }
 }
 
-/** Hands a file from `writeCsvFile` to the system. Returns false when the user cancels. */
-export async function sendCsvFile(
+/** Passes a file from `writeCsvFile` to the system. Returns false when the user cancels. */
+export function sendCsvFile(
   context: ServiceContext,
   path: FilePath,
-  destination: ExportDestination,
+  destination: FileDestination,
 ): Promise<boolean> {
-  const { files, sharing } = context.platform;
-  // The receiving app may read a shared file later, so that one stays until the next launch.
-  if (destination === 'shareSheet')
-    return runSystemDialog(context, () => sharing.shareFile(path, CSV_MIME_TYPE));
-  try {
-    return await runSystemDialog(context, () => sharing.saveToDirectory(path, CSV_MIME_TYPE));
-  } finally {
-    await files.delete(path);
-  }
+  return sendTemporaryFile(context, path, CSV_MIME_TYPE, destination);
 }

@@ -9,7 +9,7 @@ import { formatFileSize } from '@/utils/phrases';
 
 import type { ServiceContext } from '../context';
 import { getPhaseControl, reportProgress, type TaskControl } from '../task';
-import { createTemporaryPath } from '../temporaryFiles';
+import { createTemporaryPath, deleteTemporaryFile } from '../temporaryFiles';
 import { runSteps } from './runSteps';
 
 const DECODED_CHUNK_BYTE_COUNT = 65_536;
@@ -33,7 +33,7 @@ async function readDocument(context: ServiceContext, document: PickedDocument): 
     assertWithinSizeLimit(await files.getSize(path));
     return await files.read(path);
   } finally {
-    await files.delete(path);
+    await deleteTemporaryFile(context, path);
   }
 }
 

@@ -91,3 +91,14 @@ test('deletes the temporary file once it is saved to a directory', async () => {
 
   expect(context.platform.files.contents.size).toBe(0);
 });
+
+test('deletes the temporary file when the share sheet is cancelled', async () => {
+  const context = await createTestContext();
+  const library = await createTestLibrary(context);
+  const path = await writeCsvFile(context, library.id, { includesSecrets: true });
+  jest.spyOn(context.platform.sharing, 'shareFile').mockResolvedValue(false);
+
+  await sendCsvFile(context, path, 'shareSheet');
+
+  expect(context.platform.files.contents.size).toBe(0);
+});
