@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 
 import { useServiceContext } from '@/contexts/ServicesContext';
 import { mergeBackup, type MergeSummary } from '@/services/backup/merge';
@@ -19,7 +19,7 @@ export type RestoreOutcome = { mode: 'merge'; summary: MergeSummary } | { mode: 
 export interface RestoreCommit {
   action: Action;
   /** Asks for confirmation first. */
-  startMerge: (grants: MergeGrant[], preview: MergeSummary) => void;
+  startMerge: (preview: MergeSummary) => void;
   startReplace: () => void;
   confirmationDialog: ReactElement | null;
 }
@@ -39,11 +39,17 @@ function describeMerge({ counts, skippedLibraries }: MergeSummary): string {
 
 export function useRestoreCommit(
   backup: StagedBackup,
+  grants: MergeGrant[],
   onRestored: (outcome: RestoreOutcome) => void,
 ): RestoreCommit {
   const context = useServiceContext();
   const action = useAction();
   const { requestConfirmation, confirmationDialog } = useConfirmation();
+  // A grant can end while the confirmation is open, so the merge reads the latest ones.
+  const grantsRef = useRef(grants);
+  useEffect(() => {
+    grantsRef.current = grants;
+  }, [grants]);
 
   const reportOutcome = (control: TaskControl, outcome: RestoreOutcome): void => {
     // The user left or cancelled during the commit, too late to stop it, and may not see the result screen.
@@ -54,7 +60,7 @@ export function useRestoreCommit(
   return {
     action,
     confirmationDialog,
-    startMerge: (grants, preview) =>
+    startMerge: (preview) =>
       action.run(async (control) => {
         const request = {
           title: 'Merge this backup?',
@@ -64,7 +70,7 @@ export function useRestoreCommit(
         if (!(await requestConfirmation(request))) return;
         reportOutcome(control, {
           mode: 'merge',
-          summary: await mergeBackup(context, backup, grants, control),
+          summary: await mergeBackup(context, backup, grantsRef.current, control),
         });
       }, FAILURE_MESSAGE),
     startReplace: () =>

@@ -168,3 +168,14 @@ test.each([
 
   expect(screen.getByLabelText('Unchanged: 0')).toBeVisible();
 });
+
+test('a merge confirmed after the background skips the locked library', async () => {
+  const platform = await promptForLockedLibrary();
+  await submitPassword('Password', 'abcd');
+  await pressControl('Merge backup');
+  await sendToBackgroundAndReturn(platform);
+
+  await pressControl('Merge');
+
+  expect(screen.getByText('Skipped:')).toBeVisible();
+});

@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACING } from '@/constants/tokens';
 import type { MergeSummary } from '@/services/backup/merge';
+import type { MergeCounts } from '@/services/backup/mergePlan';
 import { formatCount, formatList } from '@/utils/phrases';
 
 import { LibraryNotice } from './LibraryNotice';
@@ -17,6 +18,14 @@ interface MergeDetailsProps {
   preview: MergeSummary;
   /** The libraries that need a password. */
   children: ReactNode;
+}
+
+function describeConversions({ convertedValues, clearedValues }: MergeCounts): string {
+  const outcomes = [
+    ...(convertedValues > 0 ? [`${formatCount(convertedValues, 'value')} will be converted`] : []),
+    ...(clearedValues > 0 ? [`${formatCount(clearedValues, 'value')} will be cleared`] : []),
+  ];
+  return `${formatList(outcomes)}.`;
 }
 
 export function MergeDetails({ preview, children }: MergeDetailsProps): ReactElement {
@@ -38,11 +47,7 @@ export function MergeDetails({ preview, children }: MergeDetailsProps): ReactEle
       </View>
       {children}
       {counts.convertedValues + counts.clearedValues > 0 && (
-        <Notice
-          tone="warning"
-          title="Some fields have changed type"
-          message={`${formatCount(counts.convertedValues, 'value')} will be converted, and ${formatCount(counts.clearedValues, 'value')} cleared.`}
-        />
+        <Notice tone="warning" title="Some fields have changed type" message={describeConversions(counts)} />
       )}
       <LibraryNotice
         tone="warning"

@@ -28,7 +28,11 @@ export function RestorePreview({ inspectedBackup, onRestored }: RestorePreviewPr
   const [mode, setMode] = useState<RestoreOutcome['mode']>('merge');
   const [typedWord, setTypedWord] = useState('');
   const { grants, mergePreview, addGrant, action: grantAction } = useMergeGrants(inspectedBackup);
-  const { action, startMerge, startReplace, confirmationDialog } = useRestoreCommit(backup, onRestored);
+  const { action, startMerge, startReplace, confirmationDialog } = useRestoreCommit(
+    backup,
+    grants,
+    onRestored,
+  );
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   // On a small phone, the warning and the confirmation input would otherwise appear below the visible area.
@@ -42,7 +46,7 @@ export function RestorePreview({ inspectedBackup, onRestored }: RestorePreviewPr
         label="Merge backup"
         isBusy={action.isPending}
         isDisabled={grantAction.isPending}
-        onPress={() => startMerge(grants, mergePreview)}
+        onPress={() => startMerge(mergePreview)}
       />
     ) : (
       <Button

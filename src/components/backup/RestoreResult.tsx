@@ -41,7 +41,7 @@ export function RestoreResult({ backup, outcome, onDone }: RestoreResultProps): 
             {isMerge ? 'Backup merged' : 'Backup restored'}
           </AppText>
           <AppText color="onSurfaceVariant" align="center">
-            {isMerge ? 'Each entry is now at its newest version.' : 'Your libraries are back.'}
+            {isMerge ? 'The newer version of each merged entry was kept.' : 'Your libraries are back.'}
           </AppText>
         </View>
         {isMerge ? (
