@@ -87,7 +87,7 @@ export function ColumnRow(props: ColumnRowProps): ReactElement {
           />
         </View>
       )}
-      {plannedColumn?.hasMisfit && (
+      {plannedColumn?.hasInvalidCell && (
         <AppText variant="captionMedium" color="error" style={styles.details}>
           {`Some values don’t fit this ${isNewField ? 'type' : 'field'}.`}
         </AppText>
