@@ -90,14 +90,22 @@ test('lists the copy after its original', async () => {
   expect(await listNames()).toEqual(['First', 'Copy', 'Last']);
 });
 
-test('a protected copy is locked, and opens with the same password', async () => {
-  const original = await createTestLibrary(context, { records: [{ Name: 'Key' }], password: 'abcd' });
+test('a protected copy starts locked', async () => {
+  const original = await createTestLibrary(context, { password: 'abcd' });
   await unlockLibrary(context, original.id, 'abcd');
 
   const copy = await duplicateLibrary(context, original.id, FULL_COPY);
 
   await expect(listRecords(context, copy.id)).rejects.toThrow(LibraryLockedError);
+});
+
+test('a protected copy opens with the password of its original', async () => {
+  const original = await createTestLibrary(context, { records: [{ Name: 'Key' }], password: 'abcd' });
+  await unlockLibrary(context, original.id, 'abcd');
+  const copy = await duplicateLibrary(context, original.id, FULL_COPY);
+
   await unlockLibrary(context, copy.id, 'abcd');
+
   expect(await listLabelledValues(context, copy.id)).toEqual([{ Name: 'Key' }]);
 });
 
