@@ -7,6 +7,7 @@ import {
 } from '@/domain/backup/mergeRecords';
 import { isImageField } from '@/domain/fieldTypes';
 import { listAttachmentIds, setValue, toStringList } from '@/domain/fieldValues';
+import { removeInvalidInputs } from '@/domain/recordDraft';
 import { normalizeLibraryViews, normalizeViewState } from '@/domain/viewState';
 import type { StoredLibrary } from '@/repositories/sql';
 import type { Tables } from '@/repositories/tables';
@@ -62,14 +63,10 @@ async function convertDrafts(
   const imageFields = mappings.map(({ merged }) => merged).filter(isImageField);
   const retypedIds = mappings.filter(isRetyped).map(({ merged }) => merged.id);
   for (const draft of await tables.drafts.list(phone.library.id)) {
-    const attachments = await tables.attachments.listForRecords(
-      draft.recordId === null ? [] : [draft.recordId],
-    );
+    const recordIds = draft.recordId === null ? [] : [draft.recordId];
+    const attachments = await tables.attachments.listForRecords(recordIds);
     const availableIds = new Set([...attachments, ...draft.newPhotos].map((photo) => photo.id));
-    const [savedRecord] = await tables.records.getByIds(
-      phone,
-      draft.recordId === null ? [] : [draft.recordId],
-    );
+    const [savedRecord] = await tables.records.getByIds(phone, recordIds);
     // The draft predates the fields that the file added, so saving it must not clear their merged values.
     const savedMappings = mappings.map((mapping) => ({ ...mapping, file: mapping.merged }));
     let { values } = mergeValues(
@@ -82,8 +79,7 @@ async function convertDrafts(
       const photoIds = toStringList(values[id]).filter((photoId) => availableIds.has(photoId));
       values = setValue(values, id, photoIds);
     }
-    const invalidInputs = Object.entries(draft.invalidInputs).filter(([id]) => !retypedIds.includes(id));
-    await tables.drafts.save({ ...draft, values, invalidInputs: Object.fromEntries(invalidInputs) });
+    await tables.drafts.save({ ...removeInvalidInputs(draft, retypedIds), values });
   }
 }
 
