@@ -2,7 +2,8 @@ import { useState } from 'react';
 
 import { useServiceContext } from '@/contexts/ServicesContext';
 import { createBackup } from '@/services/backup/createBackup';
-import { type BackupDestination, sendBackup } from '@/services/backup/sendBackup';
+import { sendBackup } from '@/services/backup/sendBackup';
+import type { FileDestination } from '@/services/temporaryFiles';
 import { showSnackbar } from '@/stores/snackbarStore';
 import { formatFileSize } from '@/utils/phrases';
 
@@ -12,7 +13,7 @@ export interface BackupCreation {
   action: Action;
   /** Photos that the latest backup left out. */
   missingPhotoCount: number;
-  startBackup: (destination: BackupDestination) => void;
+  startBackup: (destination: FileDestination) => void;
 }
 
 export function useBackupCreation(): BackupCreation {
@@ -21,7 +22,7 @@ export function useBackupCreation(): BackupCreation {
   const [isSending, setIsSending] = useState(false);
   const [missingPhotoCount, setMissingPhotoCount] = useState(0);
 
-  const startBackup = (destination: BackupDestination): void =>
+  const startBackup = (destination: FileDestination): void =>
     action.run(async (control) => {
       const backup = await createBackup(context, control);
       setMissingPhotoCount(backup.missingPhotoCount);

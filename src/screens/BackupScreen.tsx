@@ -20,7 +20,7 @@ import { useBackupCreation } from '@/hooks/useBackupCreation';
 import { useAppQuery } from '@/hooks/useServiceQuery';
 import type { ScreenProps } from '@/navigation/routes';
 import { type BackupStatus, getBackupStatus } from '@/services/backup/backupStatus';
-import type { BackupDestination } from '@/services/backup/sendBackup';
+import type { FileDestination } from '@/services/temporaryFiles';
 import { hideSnackbar } from '@/stores/snackbarStore';
 import { formatCount } from '@/utils/phrases';
 
@@ -40,7 +40,7 @@ function describeProtection({ libraryCount, protectedLibraryCount }: BackupStatu
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
   const { data: status, error, refetch } = useAppQuery(['backupStatus'], getBackupStatus);
   const { action, missingPhotoCount, startBackup } = useBackupCreation();
-  const [pendingDestination, setPendingDestination] = useState<BackupDestination | null>(null);
+  const [pendingDestination, setPendingDestination] = useState<FileDestination | null>(null);
   const header = <Header title="Backup & Restore" />;
 
   const openRestore = (): void => {

@@ -69,7 +69,7 @@ function rejectEntity(entityName: string, propertyName?: string): never {
   throw new InvalidBackupError(`${entityName} in it is damaged.${detail}`);
 }
 
-function checkShape<Shape>(schema: yup.Schema<Shape>, value: unknown, entityName: string): Shape {
+function validateShape<Shape>(schema: yup.Schema<Shape>, value: unknown, entityName: string): Shape {
   try {
     return schema.validateSync(value, { strict: true });
   } catch (error) {
@@ -88,7 +88,7 @@ function toOptionalText(text: string | null | undefined): string | null {
 }
 
 export function parseLibrary(value: unknown): Library {
-  const library = checkShape(librarySchema, value, 'A library');
+  const library = validateShape(librarySchema, value, 'A library');
   return {
     id: library.id,
     name: library.name.trim(),
@@ -107,7 +107,7 @@ export function parseLibrary(value: unknown): Library {
 }
 
 export function parseField(value: unknown): Field {
-  const { id, libraryId, position, label, type, required, options } = checkShape(
+  const { id, libraryId, position, label, type, required, options } = validateShape(
     fieldSchema,
     value,
     'A field',
@@ -140,12 +140,12 @@ export function parseRecord(value: unknown): LibraryRecord {
 
 /** Omits `fileName`: a name from a file never reaches the file system. */
 export function parseAttachment(value: unknown): Omit<BackupAttachment, 'fileName'> {
-  const { id, recordId, mimeType, width, height, data } = checkShape(attachmentSchema, value, 'A photo');
+  const { id, recordId, mimeType, width, height, data } = validateShape(attachmentSchema, value, 'A photo');
   return { id, recordId, mimeType, width, height, data };
 }
 
 export function parseChunk(value: unknown): EncryptedChunk {
-  const chunk = checkShape(chunkSchema, value, 'A locked library');
+  const chunk = validateShape(chunkSchema, value, 'A locked library');
   const { libraryId, chunkIndex, isLastChunk, sha256, ciphertext } = chunk;
   return { libraryId, chunkIndex, isLastChunk, sha256, ciphertext };
 }

@@ -3,7 +3,7 @@ import type { LibraryRecord, RecordValues } from '@/types/record';
 
 import { convertValue } from '../conversion';
 import type { TextFormat } from '../fieldTypes/definition';
-import { findField } from '../fieldValues';
+import { areValuesEqual, findField } from '../fieldValues';
 
 type Side = 'phone' | 'file';
 
@@ -35,17 +35,17 @@ export function mapFields(mergedFields: readonly Field[], sides: Record<Side, Fi
   }));
 }
 
-/** Takes each value from the `winner` copy, or from the other copy for a field that the winner's schema lacks. */
+/** Takes each value from `preferredSide`, or from the other copy for a field that this side's schema lacks. */
 export function mergeValues(
   mappings: readonly FieldMapping[],
   copies: Partial<Record<Side, RecordValues>>,
-  winner: Side,
+  preferredSide: Side,
   format: TextFormat,
 ): MergedValues {
   const result: MergedValues = { values: {}, convertedCount: 0, clearedCount: 0 };
-  const loser = winner === 'phone' ? 'file' : 'phone';
+  const otherSide = preferredSide === 'phone' ? 'file' : 'phone';
   for (const mapping of mappings) {
-    const side = mapping[winner] ? winner : loser;
+    const side = mapping[preferredSide] ? preferredSide : otherSide;
     const sourceField = mapping[side];
     const sourceValues = copies[side];
     if (!sourceField || !sourceValues) continue;
@@ -65,8 +65,5 @@ export function haveEqualValues(
   first: RecordValues,
   second: RecordValues,
 ): boolean {
-  return mappings.every(
-    ({ merged: { id } }) =>
-      first[id] === second[id] || JSON.stringify(first[id]) === JSON.stringify(second[id]),
-  );
+  return mappings.every(({ merged: { id } }) => areValuesEqual(first[id], second[id]));
 }

@@ -16,7 +16,7 @@ export interface BackupStatus {
   exposedLibraries: Library[];
 }
 
-async function holdsSecret(tables: Tables, storedLibrary: StoredLibrary): Promise<boolean> {
+async function containsSecret(tables: Tables, storedLibrary: StoredLibrary): Promise<boolean> {
   for (const field of storedLibrary.fields.filter(isSecretField)) {
     const filter = { fieldId: field.id, op: 'isSet', value: null } as const;
     if ((await tables.recordQueries.count(storedLibrary, { ...ALL_RECORDS, filters: [filter] })) > 0)
@@ -32,7 +32,7 @@ export function getBackupStatus(context: ServiceContext): Promise<BackupStatus> 
     const plainLibraries = storedLibraries.filter(({ library }) => !hasPassword(library));
     const exposedLibraries: Library[] = [];
     for (const storedLibrary of plainLibraries) {
-      if (await holdsSecret(tables, storedLibrary)) exposedLibraries.push(storedLibrary.library);
+      if (await containsSecret(tables, storedLibrary)) exposedLibraries.push(storedLibrary.library);
     }
     return {
       lastBackupAt,

@@ -7,7 +7,7 @@ import type { Attachment } from '@/types/record';
 import { getTimestamp, type ServiceContext } from '../context';
 import { hasPassword } from '../locks/lockSession';
 import { createProgressCounter, reportProgress, type TaskControl } from '../task';
-import { createTemporaryPath } from '../temporaryFiles';
+import { createTemporaryPath, deleteTemporaryFile } from '../temporaryFiles';
 import { exportEncryptedLibrary } from './encryptedExport';
 import { createJsonWriter, type JsonWriter } from './jsonWriter';
 import { type BackupExport, exportAttachment, exportRecords, FILE_PROGRESS_WEIGHT } from './libraryExport';
@@ -98,13 +98,13 @@ export async function createBackup(
   context: ServiceContext,
   control: TaskControl = {},
 ): Promise<CreatedBackup> {
-  const { clock, files } = context.platform;
+  const { clock } = context.platform;
   const path = createTemporaryPath(context, getBackupFileName(clock.getTimeMs()));
   try {
     reportProgress(control, 0, 1);
     return await context.repository.read((tables) => writeSnapshot(context, tables, path, control));
   } catch (error) {
-    await files.delete(path).catch(() => undefined);
+    await deleteTemporaryFile(context, path);
     throw error;
   }
 }

@@ -63,16 +63,16 @@ async function encryptContents(
   if (backupKey === null) throw new Error(`Protected library has no backup key: libraryId=${libraryId}`);
   const cipher = await createChunkCipher(platform, platform.base64.decode(backupKey));
 
-  // A plaintext is held until the next one exists, since `isLastChunk` is part of its associated data.
-  let heldPlaintext = encodePlaintext({ fields: storedLibrary.fields });
+  // A plaintext is buffered until the next one exists, since `isLastChunk` is part of its associated data.
+  let bufferedPlaintext = encodePlaintext({ fields: storedLibrary.fields });
   let chunkIndex = 0;
 
   async function advanceChunk(nextPlaintext: Bytes | null): Promise<void> {
     const position = { libraryId, chunkIndex, isLastChunk: nextPlaintext === null };
-    const ciphertext = await cipher.encrypt(position, heldPlaintext);
+    const ciphertext = await cipher.encrypt(position, bufferedPlaintext);
     const sha256 = await computeSha256(platform, ciphertext);
     await writeChunk({ ...position, sha256, ciphertext: platform.base64.encode(ciphertext) });
-    if (nextPlaintext) heldPlaintext = nextPlaintext;
+    if (nextPlaintext) bufferedPlaintext = nextPlaintext;
     chunkIndex += 1;
   }
 

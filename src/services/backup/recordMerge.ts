@@ -37,12 +37,12 @@ function mergeFileRecord(
   phoneRecord: StoredRecord | undefined,
   locale: Locale,
 ): MergedRecord {
-  const isFileWinner = !phoneRecord || isFileCopyNewer(phoneRecord, fileRecord);
+  const isFileNewer = !phoneRecord || isFileCopyNewer(phoneRecord, fileRecord);
   const copies = { phone: phoneRecord?.values, file: fileRecord.values };
-  const { values, ...counts } = mergeValues(mappings, copies, isFileWinner ? 'file' : 'phone', locale);
-  const record = { ...(isFileWinner ? fileRecord : phoneRecord), values };
+  const { values, ...counts } = mergeValues(mappings, copies, isFileNewer ? 'file' : 'phone', locale);
+  const record = { ...(isFileNewer ? fileRecord : phoneRecord), values };
   if (phoneRecord?.deletedAt !== null) return { ...counts, record, phoneRecord, status: 'added' };
-  const isUnchanged = !isFileWinner && haveEqualValues(mappings, values, phoneRecord.values);
+  const isUnchanged = !isFileNewer && haveEqualValues(mappings, values, phoneRecord.values);
   return { ...counts, record, phoneRecord, status: isUnchanged ? 'unchanged' : 'updated' };
 }
 

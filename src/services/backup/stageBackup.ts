@@ -15,7 +15,7 @@ import {
   reportProgress,
   type TaskControl,
 } from '../task';
-import { createTemporaryPath } from '../temporaryFiles';
+import { createTemporaryPath, deleteTemporaryFile } from '../temporaryFiles';
 import { countStagedAttachments, countStagedRecords, type StagedLibrary } from './stagedRecords';
 import { validateStaging } from './stagingValidation';
 import { runStaging, type StagingWriter } from './stagingWriter';
@@ -112,7 +112,7 @@ export async function stageBackup(
     await pickedDocument.copyTo(path);
     return await stageBackupFile(context, path, control);
   } finally {
-    await context.platform.files.delete(path).catch(() => undefined);
+    await deleteTemporaryFile(context, path);
   }
 }
 
