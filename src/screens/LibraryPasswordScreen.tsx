@@ -40,11 +40,16 @@ export function LibraryPasswordScreen({ navigation, route }: ScreenProps<'Librar
   const { mode } = route.params;
   const { title, subtitle, successMessage } = MODE_TEXTS[mode];
   const { library } = useLibrary();
+  const currentPasswordRef = useRef<TextInput>(null);
   const newPasswordRef = useRef<TextInput>(null);
   const repeatedPasswordRef = useRef<TextInput>(null);
-  const form = usePasswordForm(mode, () => {
-    if (navigation.isFocused()) navigation.goBack();
-    showSnackbar({ text: successMessage });
+  const form = usePasswordForm(mode, {
+    onSaved: () => {
+      if (navigation.isFocused()) navigation.goBack();
+      showSnackbar({ text: successMessage });
+    },
+    // On a small screen the input and its error are out of view from the submit button.
+    onRejected: () => currentPasswordRef.current?.focus(),
   });
   const { needsCurrentPassword, needsNewPassword, errors, submitForm } = form;
 
@@ -54,6 +59,7 @@ export function LibraryPasswordScreen({ navigation, route }: ScreenProps<'Librar
         <SummaryCard tile={<LibraryTile icon={library.icon} />} title={library.name} subtitle={subtitle} />
         {needsCurrentPassword && (
           <PasswordField
+            ref={currentPasswordRef}
             autoFocus
             label="Current password"
             value={form.values.currentPassword}

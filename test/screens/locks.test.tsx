@@ -86,6 +86,17 @@ test('a mismatched repetition does not change the password', async () => {
   expect(screen.getByText('The two passwords are different')).toBeVisible();
 });
 
+test('an empty repetition asks for the new password again', async () => {
+  await openLockedLibrary('abcd');
+  await openLibrarySettings();
+  await pressControl('Change password');
+
+  await typeText('New password', 'efgh');
+  await pressControl('Change password');
+
+  expect(screen.getByText('Type the new password again')).toBeVisible();
+});
+
 test('Remove password clears the lock', async () => {
   const { context, library } = await openLockedLibrary('abcd');
   await openLibrarySettings();

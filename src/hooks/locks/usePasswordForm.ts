@@ -12,6 +12,12 @@ const INITIAL_VALUES = { currentPassword: '', newPassword: '', repeatedPassword:
 
 type PasswordValues = typeof INITIAL_VALUES;
 
+interface PasswordFormCallbacks {
+  onSaved: () => void;
+  /** Called when the current password is wrong. */
+  onRejected: () => void;
+}
+
 export interface PasswordForm {
   needsCurrentPassword: boolean;
   needsNewPassword: boolean;
@@ -33,12 +39,15 @@ const newPasswordSchema = yup.object({
 });
 
 /** The form that sets, changes or removes the open library's password. */
-export function usePasswordForm(mode: PasswordMode, onSaved: () => void): PasswordForm {
+export function usePasswordForm(
+  mode: PasswordMode,
+  { onSaved, onRejected }: PasswordFormCallbacks,
+): PasswordForm {
   const context = useServiceContext();
   const libraryId = useLibrary().library.id;
   const needsCurrentPassword = mode === 'change' || mode === 'remove';
   const needsNewPassword = mode !== 'remove';
-  const attempt = usePasswordAttempt(libraryId);
+  const attempt = usePasswordAttempt(libraryId, onRejected);
 
   const savePassword = async ({ currentPassword, newPassword }: PasswordValues): Promise<void> => {
     if (mode === 'remove') await removePassword(context, libraryId, currentPassword);
