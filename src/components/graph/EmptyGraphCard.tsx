@@ -27,7 +27,7 @@ export function EmptyGraphCard({ onShowAll }: EmptyGraphCardProps): ReactElement
           Add at least two dated entries to draw a graph
         </AppText>
         <AppText variant="secondary" color="onSurfaceVariant" align="center" style={styles.text}>
-          {onShowAll ? 'Other entries are outside this range.' : 'Each one needs a date and a number.'}
+          {onShowAll ? 'There are older entries outside this range.' : 'Each one needs a date and a number.'}
         </AppText>
         {onShowAll && <Button isCompact variant="secondary" label="Show all" onPress={onShowAll} />}
       </View>
