@@ -5,6 +5,9 @@ import { App } from '@/App';
 
 import { getDatasetName, seedDataset } from './datasets';
 import { createBrowserPlatform } from './platform';
+import { addPreviewStyles } from './previewStyles';
+
+addPreviewStyles();
 
 const datasetName = getDatasetName();
 const platform = createBrowserPlatform(datasetName);

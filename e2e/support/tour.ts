@@ -42,8 +42,6 @@ async function applyVariant(page: Page, variantName: VariantName) {
 }
 
 async function listSeriousViolations(page: Page) {
-  // The browser build of expo-checkbox adds an invisible input element, which phones do not have.
-  await page.addStyleTag({ content: 'input[type="checkbox"] { display: none }' });
   const { violations } = await new AxeBuilder({ page })
     // SelectField's picker is transparent, and lies over a themed button that displays its value.
     .exclude('select')

@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
+import { CardStyleInterpolators, createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -49,7 +49,8 @@ export function AppNavigator({ opensBackupScreen }: AppNavigatorProps): ReactEle
           headerShown: false,
           // Without a bounded height, FlashList renders every row instead of recycling.
           cardStyle: { flex: 1 },
-          ...(isMotionReduced && { animation: 'none' }),
+          // `animation: 'none'` would collapse a covered screen's layout, and FlashList would mount every row.
+...(isMotionReduced && { cardStyleInterpolator: CardStyleInterpolators.forFadeFromCenter }),
         }}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
