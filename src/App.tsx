@@ -8,6 +8,7 @@ import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { ServicesProvider } from '@/components/app/ServicesProvider';
 import { ThemeProvider } from '@/components/app/ThemeProvider';
 import { FONTS } from '@/constants/fonts';
+import { useSnackbarLifetime } from '@/hooks/useSnackbarLifetime';
 import { useStartup } from '@/hooks/useStartup';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import type { AppPlatform } from '@/platform';
@@ -49,6 +50,7 @@ function AppContent({ platform }: AppProps): ReactElement | null {
 }
 
 export function App({ platform }: AppProps): ReactElement {
+  useSnackbarLifetime();
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

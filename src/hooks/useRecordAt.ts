@@ -1,11 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { use } from 'react';
 
+import { PreloadedRecordsContext } from '@/contexts/PreloadedRecordsContext';
 import { getRecordsByKeys } from '@/services/recordQueries';
 import type { DisplayRecord, RecordKey } from '@/types/record';
 
 import { useLibraryQuery } from './useServiceQuery';
 
-const PAGE_SIZE = 30;
+export const RECORD_PAGE_SIZE = 30;
 
 export interface RecordSlot extends Pick<UseQueryResult, 'isError' | 'refetch'> {
   /** Undefined while its page loads. */
@@ -14,12 +16,14 @@ export interface RecordSlot extends Pick<UseQueryResult, 'isError' | 'refetch'> 
 
 /** Loads the record at `keys[index]`. Rows of one page share a query, which is dropped when none is mounted. */
 export function useRecordAt(keys: readonly RecordKey[], index: number): RecordSlot {
-  const pageStart = index - (index % PAGE_SIZE);
-  const pageKeys = keys.slice(pageStart, pageStart + PAGE_SIZE);
+  const hasKey = (record: DisplayRecord): boolean => record.key === keys[index];
+  const preloadedRecord = use(PreloadedRecordsContext).find(hasKey);
+  const pageStart = index - (index % RECORD_PAGE_SIZE);
+  const pageKeys = preloadedRecord ? [] : keys.slice(pageStart, pageStart + RECORD_PAGE_SIZE);
   const { data, isError, refetch } = useLibraryQuery(
     ['recordPage', pageKeys.join()],
     (context, libraryId) => getRecordsByKeys(context, libraryId, pageKeys),
-    { keepsPreviousData: true },
+    { isEnabled: !preloadedRecord, keepsPreviousData: true },
   );
-  return { record: data?.find((record) => record.key === keys[index]), isError, refetch };
+  return { record: preloadedRecord ?? data?.find(hasKey), isError, refetch };
 }

@@ -12,18 +12,18 @@ import { ProgressOverlay } from '@/components/ui/ProgressOverlay';
 import { Screen } from '@/components/ui/Screen';
 import { SIZES, SPACING } from '@/constants/tokens';
 import { useLibrary } from '@/contexts/LibraryContext';
-import { usePlatform } from '@/contexts/ServicesContext';
-import { toDayValue } from '@/domain/values/dates';
+import { useLibraryView } from '@/hooks/library/useLibraryView';
+import { useRecordSelection } from '@/hooks/library/useRecordSelection';
 import { useAction } from '@/hooks/useAction';
-import { useLibraryView } from '@/hooks/useLibraryView';
-import { useRecordSelection } from '@/hooks/useRecordSelection';
+import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/routes';
 import { getLibraryScreenState, updateLibraryScreenState } from '@/stores/libraryScreenStore';
+import type { ViewType } from '@/types/library';
 import { formatInteger } from '@/utils/phrases';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
   const { library } = useLibrary();
-  const { clock } = usePlatform();
+  const today = useToday();
   const libraryView = useLibraryView();
   const { view, records, totalCount } = libraryView;
   const selection = useRecordSelection(records?.keys);
@@ -31,11 +31,9 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
 
   const addRecord = (): void => {
     const { selectedDay } = getLibraryScreenState(library.id);
-    const today = toDayValue(clock.getTimeMs());
-    navigation.navigate('RecordEditor', {
-      libraryId: library.id,
-      day: view === 'calendar' ? (selectedDay ?? today) : undefined,
-    });
+    // The calendar and the graph display only dated records, so a record added there starts with a date.
+    const daysByView: Partial<Record<ViewType, string>> = { calendar: selectedDay ?? today, graph: today };
+    navigation.navigate('RecordEditor', { libraryId: library.id, day: daysByView[view] });
   };
 
   const areAllSelected = selection.selectedKeys.length === records?.keys.length;

@@ -27,12 +27,12 @@ export function BulkEditSheet({
   recordCount,
   onResult,
 }: BulkEditSheetProps): ReactElement {
-  const [{ field, value }, setInput] = useState<{ field: Field; value?: FieldValue | null }>({
-    field: initialField,
-  });
+  const [input, setInput] = useState<{ field: Field; value?: FieldValue | null } | null>(null);
+  const { field, value } = input ?? { field: initialField };
   const [status, setStatus] = useState<'editing' | 'invalid' | 'applied' | 'cancelled'>('editing');
   const error = getValueError(field, value);
-  const isClearing = value === undefined && field.type !== 'checkbox' && !field.required;
+  // Nothing applies until a field or a value is chosen, so that one stray tap cannot clear the first field.
+  const isClearing = input !== null && value === undefined && field.type !== 'checkbox' && !field.required;
 
   return (
     <BottomSheet
@@ -46,6 +46,7 @@ export function BulkEditSheet({
         <Button
           label={`${isClearing ? 'Clear' : 'Set'} in ${formatEntryCount(recordCount)}`}
           variant={isClearing ? 'destructiveFilled' : 'primary'}
+          isDisabled={input === null}
           onPress={() => setStatus(error === undefined ? 'applied' : 'invalid')}
         />
       }
@@ -53,7 +54,7 @@ export function BulkEditSheet({
       <FieldChips
         fields={fields}
         selectedField={field}
-        onChange={(newField) => newField.id !== field.id && setInput({ field: newField })}
+        onChange={(newField) => newField.id !== input?.field.id && setInput({ field: newField })}
       />
       <ValueInput
         key={field.id}

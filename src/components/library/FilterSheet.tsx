@@ -10,7 +10,7 @@ import { findField } from '@/domain/fieldValues';
 import { buildFilter, createFilterForm } from '@/domain/filterForm';
 import { addFilter } from '@/domain/filters';
 import { useLibraryQuery } from '@/hooks/useServiceQuery';
-import { useViewState } from '@/hooks/useViewState';
+import { useViewStateUpdater } from '@/hooks/useViewState';
 import { countRecords } from '@/services/recordQueries';
 import type { Field } from '@/types/field';
 import type { Filter, RecordCriteria } from '@/types/viewState';
@@ -35,7 +35,7 @@ function getInitialField(fields: readonly Field[], editedFilter: Filter | undefi
 
 export function FilterSheet({ criteria, editedFilter, isVisible, onClose }: FilterSheetProps): ReactElement {
   const { fields } = useLibrary();
-  const { updateViewState } = useViewState();
+  const updateViewState = useViewStateUpdater();
   const [form, setForm] = useState(() =>
     createFilterForm(getInitialField(fields, editedFilter), editedFilter),
   );

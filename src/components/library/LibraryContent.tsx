@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { CalendarView } from '@/components/calendar/CalendarView';
 import { GraphView } from '@/components/graph/GraphView';
-import { RecordList, type RecordRenderer } from '@/components/records/RecordList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -10,17 +9,13 @@ import { FloatingButton } from '@/components/ui/FloatingButton';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { getLibraryIcon } from '@/constants/libraryIcons';
 import { useLibrary } from '@/contexts/LibraryContext';
-import { findField } from '@/domain/fieldValues';
-import { addFilter } from '@/domain/filters';
-import type { LibraryView } from '@/hooks/useLibraryView';
-import type { RecordSelection } from '@/hooks/useRecordSelection';
-import { useViewState } from '@/hooks/useViewState';
+import type { LibraryView } from '@/hooks/library/useLibraryView';
+import type { RecordSelection } from '@/hooks/library/useRecordSelection';
+import { useViewStateUpdater } from '@/hooks/useViewState';
 import { updateLibraryScreenState } from '@/stores/libraryScreenStore';
-import type { Field } from '@/types/field';
 
-import { GroupedRecordList } from './GroupedRecordList';
 import { LibraryRow } from './LibraryRow';
-import { RecordGrid } from './RecordGrid';
+import { RecordCollection } from './RecordCollection';
 
 interface LibraryContentProps {
   libraryView: LibraryView;
@@ -31,49 +26,29 @@ interface LibraryContentProps {
 const LOADING_SHAPES = { list: 'rows', imageList: 'cards', calendar: 'panel', graph: 'panel' } as const;
 
 function ActiveView({ libraryView: { view, query, records }, selection }: LibraryContentProps): ReactElement {
-  const { fields } = useLibrary();
-  const { updateViewState } = useViewState();
-  const scrollResetKey = JSON.stringify(query);
-
-  const filterByOption = (field: Field, option: string): void =>
-    updateViewState({
-      filters: addFilter(query.filters, { fieldId: field.id, op: 'isAnyOf', value: [option] }, field),
-    });
-  const rowProps = { sortField: findField(fields, query.sortFieldId), onFilter: filterByOption };
-  const renderRecord: RecordRenderer = (record) => (
-    <LibraryRow record={record} selection={selection} {...rowProps} />
-  );
-
   if (view === 'graph')
     return <GraphView criteria={{ filters: query.filters, searchText: query.searchText }} />;
   if (view === 'calendar') {
     return (
       <CalendarView
         query={query}
-        renderRecord={(record) => <LibraryRow record={record} hasThumbnail {...rowProps} />}
+        renderRecord={(record) => <LibraryRow record={record} sortFieldId={query.sortFieldId} hasThumbnail />}
       />
     );
   }
-  if (!records) return <LoadingState shape={LOADING_SHAPES[view]} />;
-  if (view === 'imageList')
-    return <RecordGrid keys={records.keys} selection={selection} scrollResetKey={scrollResetKey} />;
-  if (records.groups)
-    return (
-      <GroupedRecordList
-        groups={records.groups}
-        renderRecord={renderRecord}
-        scrollResetKey={scrollResetKey}
-      />
-    );
-  return <RecordList keys={records.keys} renderRecord={renderRecord} scrollResetKey={scrollResetKey} />;
+  return records ? (
+    <RecordCollection view={view} records={records} selection={selection} />
+  ) : (
+    <LoadingState shape={LOADING_SHAPES[view]} />
+  );
 }
 
 /** The active view with the add button, or the loading, error or empty state that replaces it. */
 export function LibraryContent(props: LibraryContentProps): ReactElement {
   const { libraryView, selection, onAddRecord } = props;
-  const { view, totalCount, matchCount, error, reload } = libraryView;
+  const { view, query, totalCount, matchCount, error, reload } = libraryView;
   const { library } = useLibrary();
-  const { updateViewState } = useViewState();
+  const updateViewState = useViewStateUpdater();
   const icon = getLibraryIcon(library.icon);
 
   const clearCriteria = (): void => {
@@ -98,7 +73,12 @@ export function LibraryContent(props: LibraryContentProps): ReactElement {
           title="No matches"
           message="Try fewer words or filters."
         >
-          <Button label="Clear filters" variant="secondary" icon="filter-alt-off" onPress={clearCriteria} />
+          <Button
+            label={query.filters.length > 0 ? 'Clear filters' : 'Show all entries'}
+            variant="secondary"
+            icon="filter-alt-off"
+            onPress={clearCriteria}
+          />
         </EmptyState>
       ) : (
         <ActiveView {...props} />

@@ -10,7 +10,7 @@ import { useServiceContext } from '@/contexts/ServicesContext';
 import { FIELD_TYPE_DEFINITIONS, isDateField } from '@/domain/fieldTypes';
 import { findField } from '@/domain/fieldValues';
 import { isGroupableField } from '@/domain/viewState';
-import type { LibraryView } from '@/hooks/useLibraryView';
+import type { LibraryView } from '@/hooks/library/useLibraryView';
 import { useViewState } from '@/hooks/useViewState';
 import { hasPassword, lockLibrary } from '@/services/locks/lockSession';
 

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { RecordRow } from '@/components/records/RecordRow';
+import { useLibrary } from '@/contexts/LibraryContext';
 import { useServiceContext } from '@/contexts/ServicesContext';
+import { findField } from '@/domain/fieldValues';
+import { addFilter } from '@/domain/filters';
+import { useRecordPressProps } from '@/hooks/library/useRecordPressProps';
+import type { RecordSelection } from '@/hooks/library/useRecordSelection';
 import { useAction } from '@/hooks/useAction';
-import { useRecordPressProps } from '@/hooks/useRecordPressProps';
-import type { RecordSelection } from '@/hooks/useRecordSelection';
+import { useViewStateUpdater } from '@/hooks/useViewState';
 import { setFieldValue } from '@/services/bulkEdits';
 import type { Field } from '@/types/field';
 import type { DisplayRecord } from '@/types/record';
@@ -13,19 +17,24 @@ import { SelectionMark } from './SelectionMark';
 
 interface LibraryRowProps {
   record: DisplayRecord;
-  sortField: Field | undefined;
+  sortFieldId: string | null;
   hasThumbnail?: boolean;
   /** Absent where records cannot be selected. */
   selection?: RecordSelection;
-  onFilter: (field: Field, option: string) => void;
 }
 
 /** A `RecordRow` that opens, selects, filters and toggles its checkbox. */
-export function LibraryRow({ selection, onFilter, ...rowProps }: LibraryRowProps): ReactElement {
-  const { record } = rowProps;
+export function LibraryRow({ record, sortFieldId, hasThumbnail, selection }: LibraryRowProps): ReactElement {
+  const rowProps = { record, hasThumbnail, sortField: findField(useLibrary().fields, sortFieldId) };
+  const updateViewState = useViewStateUpdater();
   const context = useServiceContext();
   const action = useAction();
   const pressProps = useRecordPressProps(record, selection);
+
+  const filterByOption = (field: Field, option: string): void =>
+    updateViewState(({ filters }) => ({
+      filters: addFilter(filters, { fieldId: field.id, op: 'isAnyOf', value: [option] }, field),
+    }));
 
   const toggleCheckbox = (field: Field): void => {
     context.platform.haptics.playSelection();
@@ -45,5 +54,5 @@ export function LibraryRow({ selection, onFilter, ...rowProps }: LibraryRowProps
       />
     );
   }
-  return <RecordRow {...rowProps} {...pressProps} onFilter={onFilter} onToggle={toggleCheckbox} />;
+  return <RecordRow {...rowProps} {...pressProps} onFilter={filterByOption} onToggle={toggleCheckbox} />;
 }

@@ -11,8 +11,8 @@ import { useLocale } from '@/contexts/ServicesContext';
 import { findField } from '@/domain/fieldValues';
 import { hasCriteria } from '@/domain/filters';
 import { describeFilter, getDirectionLabels } from '@/domain/filterText';
-import type { LibraryView } from '@/hooks/useLibraryView';
-import { useViewState } from '@/hooks/useViewState';
+import type { LibraryView } from '@/hooks/library/useLibraryView';
+import { useViewStateUpdater } from '@/hooks/useViewState';
 import { updateLibraryScreenState, useLibraryScreenState } from '@/stores/libraryScreenStore';
 import type { Filter } from '@/types/viewState';
 import { formatEntryCount, formatInteger } from '@/utils/phrases';
@@ -31,7 +31,7 @@ export function LibraryToolbar({
   const { library, fields } = useLibrary();
   const locale = useLocale();
   const { searchText } = useLibraryScreenState(library.id);
-  const { updateViewState } = useViewState();
+  const updateViewState = useViewStateUpdater();
   const [openSheet, setOpenSheet] = useState<'sort' | 'filter' | null>(null);
   // A new session gives the filter sheet a new form.
   const [filterSession, setFilterSession] = useState<{ id: number; filter?: Filter }>({ id: 0 });

@@ -11,8 +11,8 @@ import { useLocale } from '@/contexts/ServicesContext';
 import { createStylesHook } from '@/contexts/ThemeContext';
 import { formatValue } from '@/domain/fieldValues';
 import { formatSummaryText, getCoverPhotoId, getRecordTitle, listDetailFields } from '@/domain/recordSummary';
-import { useRecordPressProps } from '@/hooks/useRecordPressProps';
-import type { RecordSelection } from '@/hooks/useRecordSelection';
+import { useRecordPressProps } from '@/hooks/library/useRecordPressProps';
+import type { RecordSelection } from '@/hooks/library/useRecordSelection';
 import type { DisplayRecord } from '@/types/record';
 
 import { SelectionMark } from './SelectionMark';

@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RECORD_LIST_PROPS, RecordSlot } from '@/components/records/RecordList';
 import { SIZES, SPACING } from '@/constants/tokens';
-import type { RecordSelection } from '@/hooks/useRecordSelection';
+import type { RecordSelection } from '@/hooks/library/useRecordSelection';
+import { useCardColumnCount } from '@/hooks/useCardColumnCount';
 import { useScrollReset } from '@/hooks/useScrollReset';
 import type { RecordKey } from '@/types/record';
 
@@ -16,12 +17,10 @@ interface RecordGridProps {
   scrollResetKey: string;
 }
 
-const MIN_COLUMN_COUNT = 2;
-const MIN_COLUMN_WIDTH = 190;
 const HALF_GAP = SPACING.md / 2;
 
 export function RecordGrid({ keys, selection, scrollResetKey }: RecordGridProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const columnCount = useCardColumnCount();
   const listRef = useScrollReset<RecordKey>(scrollResetKey);
   return (
     <FlashList
@@ -29,7 +28,7 @@ export function RecordGrid({ keys, selection, scrollResetKey }: RecordGridProps)
       ref={listRef}
       data={keys}
       keyExtractor={String}
-      numColumns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / MIN_COLUMN_WIDTH))}
+      numColumns={columnCount}
       contentContainerStyle={styles.content}
       renderItem={({ index }) => (
         <View style={styles.cell}>

@@ -56,7 +56,10 @@ export function SortSheet({ isVisible, onClose }: SortSheetProps): ReactElement 
             label={field.label}
             icon={FIELD_TYPE_DEFINITIONS[field.type].icon}
             isChecked={field === sortField}
-            onPress={() => updateViewState({ sortFieldId: field.id, sortDir: getDefaultDirection(field) })}
+            onPress={() =>
+              field !== sortField &&
+              updateViewState({ sortFieldId: field.id, sortDir: getDefaultDirection(field) })
+            }
           />
         ))}
       </RowGroup>

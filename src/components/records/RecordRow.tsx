@@ -98,7 +98,10 @@ export function RecordRow(props: RecordRowProps): ReactElement {
     <View style={styles.row}>
       <Touchable
         aria-label={title}
-        accessibilityHint={details.map((detail) => formatSummaryText(detail, locale)).join(', ')}
+        accessibilityHint={details
+          .concat(sortValue ?? [])
+          .map((detail) => formatSummaryText(detail, locale))
+          .join(', ')}
         pressedAppearance="highlight"
         style={StyleSheet.absoluteFill}
         {...touchableProps}
@@ -182,7 +185,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   thumbnail: { width: 52, height: 52, borderRadius: RADII.input, pointerEvents: 'none' },
-  content: { flex: 1, gap: SPACING.xs, pointerEvents: 'box-none' },
+  // A tag's touch area ends at its ancestors' edges, so these two extend past their contents.
+  content: {
+    flex: 1,
+    gap: SPACING.xs,
+    paddingVertical: SPACING.md,
+    marginVertical: -SPACING.md,
+    pointerEvents: 'box-none',
+  },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1, minWidth: 0 },
   sortValue: { maxWidth: '45%' },
@@ -192,6 +202,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
+    paddingVertical: SPACING.md,
+    marginVertical: -SPACING.md,
     pointerEvents: 'box-none',
   },
   text: { flexShrink: 1, pointerEvents: 'none' },

@@ -53,7 +53,7 @@ export function Chip(props: ChipProps): ReactElement {
       {onRemove && (
         <Touchable
           aria-label={`Remove ${label}`}
-          hitSlop={{ left: 6, right: 6 }}
+
           onPress={onRemove}
           style={styles.remove}
         >
@@ -92,6 +92,12 @@ const styles = StyleSheet.create({
   },
   removableContent: { paddingEnd: 0 },
   label: { flexShrink: 1 },
-  remove: { width: 32, alignItems: 'center', justifyContent: 'center' },
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  remove: {
+    width: SIZES.touchTarget,
+    marginStart: -SPACING.md,
+    paddingStart: SPACING.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
 });

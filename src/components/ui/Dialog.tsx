@@ -26,8 +26,8 @@ export function Dialog({ title, actions, children, ...modalProps }: DialogProps)
               {title}
             </AppText>
             {children}
-            <View style={styles.actions}>{actions}</View>
           </ScrollView>
+          <View style={styles.actions}>{actions}</View>
         </View>
       </View>
     </ModalFrame>
@@ -47,8 +47,10 @@ const useStyles = createStylesHook(({ colors }) => ({
     maxWidth: 400,
     flexShrink: 1,
     borderRadius: RADII.sheet,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  content: { gap: SPACING.md, padding: 20 },
-  actions: { gap: SPACING.sm, marginTop: SPACING.sm },
+  content: { gap: SPACING.md, padding: 20, paddingBottom: SPACING.md },
+  actions: { gap: SPACING.sm, padding: 20, paddingTop: SPACING.sm },
 }));

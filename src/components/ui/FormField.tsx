@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { SPACING } from '@/constants/tokens';
@@ -17,7 +17,10 @@ export interface FormFieldProps {
 
 /** A validation message, which screen readers announce when it appears. */
 export function FieldError({ message }: { message: string }): ReactElement {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  const announceMessage = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(message));
+  // A countdown is announced once, not each second.
+  const messageWithoutCountdown = message.replace(/\d+ seconds?/, '');
+  useEffect(() => announceMessage(), [messageWithoutCountdown]);
   return (
     <View role="alert" style={styles.error}>
       <Icon name="error-outline" size={16} color="error" />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/tokens';
 import { createStylesHook } from '@/contexts/ThemeContext';
+import { useCardColumnCount } from '@/hooks/useCardColumnCount';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 import { Card } from './Card';
@@ -13,6 +14,7 @@ interface LoadingStateProps {
 }
 
 const APPEARANCE_DELAY_MS = 150;
+const CARD_ROW_COUNT = 3;
 const PLACEHOLDER_INDEXES = [0, 1, 2, 3, 4, 5];
 
 /** Two bars in the shape of a title and a subtitle. */
@@ -30,6 +32,7 @@ export function TextPlaceholder(): ReactElement {
 export function LoadingState({ shape = 'rows' }: LoadingStateProps): ReactElement | null {
   const styles = useStyles();
   const isVisible = useDebouncedValue(true, APPEARANCE_DELAY_MS, false);
+  const columnCount = useCardColumnCount();
   if (!isVisible) return null;
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.container}>
@@ -42,8 +45,12 @@ export function LoadingState({ shape = 'rows' }: LoadingStateProps): ReactElemen
       )}
       {shape === 'cards' && (
         <View style={styles.grid}>
-          {PLACEHOLDER_INDEXES.map((index) => (
-            <Card key={index} isPadded={false} style={styles.card}>
+          {Array.from({ length: columnCount * CARD_ROW_COUNT }, (_item, index) => (
+            <Card
+              key={index}
+              isPadded={false}
+              style={[styles.card, { flexBasis: `${100 / (columnCount + 1)}%` }]}
+            >
               <TextPlaceholder />
             </Card>
           ))}
@@ -64,6 +71,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   bar: { width: '62%', height: 12, borderRadius: RADII.round, backgroundColor: colors.surfaceVariant },
   shortBar: { width: '38%' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  card: { flexGrow: 1, flexBasis: '40%', height: 140, justifyContent: 'flex-end' },
+  card: { flexGrow: 1, height: 140, justifyContent: 'flex-end' },
   panel: { height: 340 },
 }));

@@ -67,6 +67,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     gap: SPACING.md,
     padding: 20,
     borderRadius: RADII.sheet,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
   track: { height: 8, overflow: 'hidden', borderRadius: RADII.round, backgroundColor: colors.surfaceVariant },

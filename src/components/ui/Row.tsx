@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SIZES, SPACING } from '@/constants/tokens';
 import type { IconName } from '@/types/icon';
@@ -21,10 +21,23 @@ export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked' |
   onPress?: () => void;
 }
 
+const MAX_INLINE_FONT_SCALE = 1.3;
+
 /** One row of a `RowGroup`. Its accessible name is "label, value". */
 export function Row(props: RowProps): ReactElement {
   const { label, description, value, icon, leading, trailing, hasChevron, isDestructive, ...touchableProps } =
     props;
+  const isValueBelow = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const valueText = value !== undefined && (
+    <AppText
+      variant="secondary"
+      color="onSurfaceVariant"
+      numberOfLines={1}
+      style={!isValueBelow && styles.value}
+    >
+      {value}
+    </AppText>
+  );
   const content = (
     <>
       {leading}
@@ -38,12 +51,9 @@ export function Row(props: RowProps): ReactElement {
             {description}
           </AppText>
         )}
+        {isValueBelow && valueText}
       </View>
-      {value !== undefined && (
-        <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={1} style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isValueBelow && valueText}
       {trailing}
       {hasChevron && <Icon name="chevron-right" />}
     </>

@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,8 +16,6 @@ interface SnackbarProps {
   bottomOffset?: number;
 }
 
-const SHORT_DURATION_MS = 3500;
-const LONG_DURATION_MS = 8000;
 const TONE_ICONS = { success: 'check-circle', info: 'info-outline', error: 'error-outline' } as const;
 
 /** Displays the current message of the snackbar store. */
@@ -25,14 +23,6 @@ export function Snackbar({ bottomOffset = 0 }: SnackbarProps): ReactElement | nu
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const message = useSnackbarStore((state) => state.message);
-
-  useEffect(() => {
-    if (!message) return;
-    AccessibilityInfo.announceForAccessibility(message.text);
-    const isShort = !message.action && (message.tone ?? 'success') === 'success';
-    const timer = setTimeout(hideSnackbar, isShort ? SHORT_DURATION_MS : LONG_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [message]);
 
   if (!message) return null;
   const { text, tone = 'success', action } = message;

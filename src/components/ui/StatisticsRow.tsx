@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { SPACING, TEXT_VARIANTS, type TextVariant } from '@/constants/tokens';
+import { SIZES, SPACING, TEXT_VARIANTS, type TextVariant } from '@/constants/tokens';
 import { createStylesHook } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
@@ -27,7 +27,7 @@ export function StatisticsRow({ statistics, valueVariant = 'bodyStrong' }: Stati
     );
     return sum + textSize * CHARACTER_WIDTH_RATIO * fontScale + SPACING.sm;
   }, 0);
-  const isStacked = requiredWidth > width - HORIZONTAL_MARGIN;
+  const isStacked = requiredWidth > Math.min(width, SIZES.maxFormWidth) - HORIZONTAL_MARGIN;
 
   return (
     <View style={isStacked ? styles.stack : styles.row}>
@@ -62,5 +62,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'space-between',
     gap: SPACING.md,
   },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, minWidth: 0 },
 }));

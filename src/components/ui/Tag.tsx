@@ -11,14 +11,15 @@ interface TagProps {
   label: string;
   /** Makes the tag a button named "Filter by {label}". */
   onFilter?: () => void;
+  isMultiline?: boolean;
 }
 
-const HIT_SLOP = { top: 10, bottom: 10, left: 2, right: 2 };
+const HIT_SLOP = { top: 8, bottom: 12, left: 2, right: 2 };
 
-export function Tag({ label, onFilter }: TagProps): ReactElement {
+export function Tag({ label, onFilter, isMultiline }: TagProps): ReactElement {
   const styles = useStyles();
   const text = (
-    <AppText variant="tag" color="onTagContainer" numberOfLines={1}>
+    <AppText variant="tag" color="onTagContainer" numberOfLines={isMultiline ? undefined : 1}>
       {label}
     </AppText>
   );
@@ -36,7 +37,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexShrink: 1,
     paddingHorizontal: 10,
     paddingVertical: 3,
-    borderRadius: RADII.round,
+    borderRadius: RADII.input,
     backgroundColor: colors.tagContainer,
   },
   // A tap passes through to the row behind it.

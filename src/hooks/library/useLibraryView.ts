@@ -3,17 +3,26 @@ import { useEffect } from 'react';
 import { useLibrary } from '@/contexts/LibraryContext';
 import { ALL_RECORDS, hasCriteria } from '@/domain/filters';
 import { DEFAULT_VIEW_STATE, getOpeningView, isViewAvailable } from '@/domain/viewState';
+import type { ServiceContext } from '@/services/context';
 import { queryRecords, type RecordQueryResult } from '@/services/recordGroups';
-import { countRecords } from '@/services/recordQueries';
+import { countRecords, getRecordsByKeys } from '@/services/recordQueries';
 import { updateLibraryScreenState, useLibraryScreenState } from '@/stores/libraryScreenStore';
 import type { ViewType } from '@/types/library';
+import type { DisplayRecord } from '@/types/record';
 import type { RecordQuery } from '@/types/viewState';
 
-import { useDebouncedValue } from './useDebouncedValue';
-import { useLibraryQuery } from './useServiceQuery';
-import { useViewState } from './useViewState';
+import { useDebouncedValue } from '../useDebouncedValue';
+import { RECORD_PAGE_SIZE } from '../useRecordAt';
+import { useLibraryQuery } from '../useServiceQuery';
+import { useViewState } from '../useViewState';
 
-const SEARCH_DEBOUNCE_MS = 80;
+const SEARCH_DEBOUNCE_MS = 60;
+
+export interface LoadedRecords extends RecordQueryResult {
+  /** The query that produced them, which lags behind the screen's while a new one loads. */
+  query: RecordQuery;
+  firstRecords: DisplayRecord[];
+}
 
 export interface LibraryView {
   view: ViewType;
@@ -22,9 +31,20 @@ export interface LibraryView {
   totalCount: number | undefined;
   matchCount: number | undefined;
   /** Loaded for the list and the image list only. */
-  records: RecordQueryResult | undefined;
+  records: LoadedRecords | undefined;
   error: Error | null;
   reload: () => void;
+}
+
+async function loadRecords(
+  context: ServiceContext,
+  libraryId: string,
+  query: RecordQuery,
+  groupFieldId: string | null,
+): Promise<LoadedRecords> {
+  const { keys, groups } = await queryRecords(context, libraryId, query, groupFieldId);
+  const firstKeys = (groups?.[0]?.keys ?? keys).slice(0, RECORD_PAGE_SIZE);
+  return { query, keys, groups, firstRecords: await getRecordsByKeys(context, libraryId, firstKeys) };
 }
 
 /** Resolves the open library's active view, and loads what that view needs. */
@@ -53,7 +73,7 @@ export function useLibraryView(): LibraryView {
   const activeGroupFieldId = view === 'list' ? groupFieldId : null;
   const records = useLibraryQuery(
     ['records', query, activeGroupFieldId],
-    (context, libraryId) => queryRecords(context, libraryId, query, activeGroupFieldId),
+    (context, libraryId) => loadRecords(context, libraryId, query, activeGroupFieldId),
     { isEnabled: viewState !== undefined && hasRows, keepsPreviousData: true },
   );
   const matches = useLibraryQuery(

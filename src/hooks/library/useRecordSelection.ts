@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
 import type { RecordKey } from '@/types/record';
+import { toggleItem } from '@/utils/collections';
 
 export interface RecordSelection {
   isActive: boolean;
@@ -16,25 +17,18 @@ export interface RecordSelection {
 
 export function useRecordSelection(visibleKeys: readonly RecordKey[] | undefined): RecordSelection {
   const [keySet, setKeySet] = useState<ReadonlySet<RecordKey> | null>(null);
-  const selectedKeys = useMemo(
-    () => (keySet && visibleKeys?.filter((key) => keySet.has(key))) ?? [],
+  // Android's back button ends the selection before it leaves the screen.
+  usePreventRemove(keySet !== null, () => setKeySet(null));
+
+  return useMemo(
+    () => ({
+      isActive: keySet !== null,
+      selectedKeys: (keySet && visibleKeys?.filter((key) => keySet.has(key))) ?? [],
+      isSelected: (key) => keySet?.has(key) ?? false,
+      toggleKey: (key) => setKeySet(new Set(toggleItem([...(keySet ?? [])], key))),
+      selectKeys: (keys) => setKeySet(new Set(keys)),
+      endSelection: () => setKeySet(null),
+    }),
     [keySet, visibleKeys],
   );
-  const endSelection = (): void => setKeySet(null);
-  // Android's back button ends the selection before it leaves the screen.
-  usePreventRemove(keySet !== null, endSelection);
-
-  return {
-    isActive: keySet !== null,
-    selectedKeys,
-    isSelected: (key) => keySet?.has(key) ?? false,
-    toggleKey: (key) =>
-      setKeySet((previousSet) => {
-        const newSet = new Set(previousSet);
-        if (!newSet.delete(key)) newSet.add(key);
-        return newSet;
-      }),
-    selectKeys: (keys) => setKeySet(new Set(keys)),
-    endSelection,
-  };
 }
