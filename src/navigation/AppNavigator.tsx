@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { CardStyleInterpolators, createStackNavigator } from '@react-navigation/stack';
+import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -49,8 +49,8 @@ export function AppNavigator({ opensBackupScreen }: AppNavigatorProps): ReactEle
           headerShown: false,
           // Without a bounded height, FlashList renders every row instead of recycling.
           cardStyle: { flex: 1 },
-          // `animation: 'none'` would collapse a covered screen's layout, and FlashList would mount every row.
-...(isMotionReduced && { cardStyleInterpolator: CardStyleInterpolators.forFadeFromCenter }),
+          // Without an animation, a detached screen loses its layout, and its FlashList mounts every row.
+          ...(isMotionReduced && { animation: 'none', detachPreviousScreen: false }),
         }}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
