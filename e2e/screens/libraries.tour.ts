@@ -48,11 +48,14 @@ test('a template in the field editor', async ({ page, inspectScreen }) => {
   await inspectScreen('fields');
   await pressControls(page, 'Thai', 'Reorder');
   await inspectScreen('fields-reorder-options');
-  await pressControls(page, 'Done', 'Add option');
-  await typeText(page, 'Option name', 'thai');
+  await pressControls(page, 'Done', 'Add options');
+  await typeText(page, 'New options', 'Greek\nKorean');
+  await inspectScreen('fields-add-options');
+  await typeText(page, 'New options', 'Greek\nKorean\nthai');
   await pressControls(page, 'Add');
   await inspectScreen('fields-option-error');
-  await pressControls(page, 'Cancel');
+  await pressControls(page, 'Cancel', 'Remove field');
+  await inspectScreen('fields-removed');
   await setFault(page, 'fullDisk');
   await pressControls(page, 'Save');
   await waitForText(page, /out of storage/);

@@ -1,11 +1,13 @@
 import { useWindowDimensions } from 'react-native';
 
 const PREFERRED_CARD_WIDTH = 190;
-const LARGE_FONT_SCALE = 1.5;
+/** A narrower card would break a name such as "Restaurants" in the middle of the word. */
+const MIN_CARD_WIDTH = 140;
 
-/** Returns two columns on a phone, or one with large text, and more on a wider screen. */
-export function useCardColumnCount(): number {
+/** Returns two columns on a phone, or one with large text, and more on a wider screen, up to `maxGridWidth`. */
+export function useCardColumnCount(maxGridWidth = Infinity): number {
   const { width, fontScale } = useWindowDimensions();
-  const fittingCount = Math.floor(width / (PREFERRED_CARD_WIDTH * Math.max(1, fontScale)));
-  return Math.max(fittingCount, fontScale > LARGE_FONT_SCALE ? 1 : 2);
+  const scaledWidth = Math.min(width, maxGridWidth) / Math.max(1, fontScale);
+  if (scaledWidth < 2 * MIN_CARD_WIDTH) return 1;
+  return Math.max(2, Math.floor(scaledWidth / PREFERRED_CARD_WIDTH));
 }

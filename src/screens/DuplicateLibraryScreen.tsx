@@ -35,7 +35,7 @@ export function DuplicateLibraryScreen({ navigation }: ScreenProps<'DuplicateLib
     Keyboard.dismiss();
     action.run(async (control) => {
       await duplicateLibrary(context, library.id, options, control);
-      navigation.popTo('Home');
+      if (navigation.isFocused()) navigation.popTo('Home');
       showSnackbar({ text: 'Library duplicated' });
     }, 'The library couldn’t be duplicated. Try again.');
   };

@@ -50,6 +50,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           message="Keep track of anything, with the fields you choose. It all stays on this phone."
         >
           <Button label="New library" icon="add" onPress={openNewLibrary} />
+          <Button label="Restore a backup" variant="text" onPress={() => navigation.navigate('Restore')} />
         </EmptyState>
       );
     }

@@ -23,21 +23,15 @@ export function LibrarySettingsScreen({ navigation, route }: ScreenProps<'Librar
   const recordCount = useRecordCount() ?? null;
   const { data: deletedKeys } = useLibraryQuery(['deletedKeys'], listDeletedRecordKeys);
   const { requestDeletion, deletionDialog } = useLibraryDeletion();
+  const openFieldEditor = (): void => navigation.navigate('EditFields', { libraryId });
 
   return (
     <Screen header={<Header title="Library settings" />}>
       <ScrollContent>
         <LibrarySummaryCard
-          action={
-            <Button
-              label="Edit fields"
-              variant="secondary"
-              isCompact
-              onPress={() => navigation.navigate('EditFields', { libraryId })}
-            />
-          }
+          action={<Button label="Edit fields" variant="secondary" isCompact onPress={openFieldEditor} />}
         />
-        <ViewSettingRows />
+        <ViewSettingRows onEditFields={openFieldEditor} />
         <PrivacyRows />
         <RowGroup title="Data">
           <Row
@@ -51,6 +45,12 @@ export function LibrarySettingsScreen({ navigation, route }: ScreenProps<'Librar
             icon="ios-share"
             hasChevron
             onPress={() => navigation.navigate('ExportRecords', { libraryId })}
+          />
+          <Row
+            label="Duplicate library"
+            icon="content-copy"
+            hasChevron
+            onPress={() => navigation.navigate('DuplicateLibrary', { libraryId })}
           />
           <Row
             label="Recently deleted"

@@ -11,17 +11,16 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { TEMPLATES } from '@/constants/templates';
-import { RADII, SPACING } from '@/constants/tokens';
+import { RADII, SIZES, SPACING } from '@/constants/tokens';
 import { createStylesHook } from '@/contexts/ThemeContext';
 import { useCardColumnCount } from '@/hooks/useCardColumnCount';
 import type { ScreenProps } from '@/navigation/routes';
 
 const TILE_SIZE = 40;
-const MAX_COLUMN_COUNT = 4;
 
 export function NewLibraryScreen({ navigation }: ScreenProps<'NewLibrary'>): ReactElement {
   const styles = useStyles();
-  const columnCount = Math.min(useCardColumnCount(), MAX_COLUMN_COUNT);
+  const columnCount = useCardColumnCount(SIZES.maxFormWidth);
   const openEditor = (templateKey: string | null): void =>
     navigation.navigate('CreateLibrary', { templateKey });
 

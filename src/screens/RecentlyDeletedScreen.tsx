@@ -17,7 +17,7 @@ import { SPACING } from '@/constants/tokens';
 import { useLibrary } from '@/contexts/LibraryContext';
 import { useLocale } from '@/contexts/ServicesContext';
 import { getRecordTitle } from '@/domain/recordSummary';
-import { useDeletedRecordActions } from '@/hooks/useDeletedRecordActions';
+import { useDeletedRecordActions } from '@/hooks/recentlyDeleted/useDeletedRecordActions';
 import { useLibraryQuery } from '@/hooks/useServiceQuery';
 import { listDeletedRecordKeys } from '@/services/deletedRecords';
 import type { DisplayRecord } from '@/types/record';

@@ -33,8 +33,8 @@ test('a blank library saves the name, icon and fields that were entered', async 
   await pressControl('Add field');
   await typeText('Label', 'Light');
   await selectOption('Type', 'Single choice');
-  await pressControl('Add option');
-  await typeText('Option name', 'Shade');
+  await pressControl('Add options');
+  await typeText('New options', 'Shade');
   await pressControl('Add');
   await pressControl('Save');
 
@@ -81,12 +81,27 @@ test('an error disappears when its input is corrected', async () => {
   expect(screen.queryByText('Give the library a name')).toBeNull();
 });
 
+test('each non-blank line becomes an option', async () => {
+  await openEditor('Blank');
+  await selectOption('Type', 'Single choice');
+
+  await pressControl('Add options');
+  await typeText('New options', 'Sun\r\n\n Half shade \nShade, deep\n');
+  await pressControl('Add');
+
+  expect(listControlNames(/^Remove (?!field)/)).toEqual([
+    'Remove Sun',
+    'Remove Half shade',
+    'Remove Shade, deep',
+  ]);
+});
+
 test('a repeated option name is refused', async () => {
   await openEditor('Restaurants');
   await pressControl(/^Genre, /);
 
-  await pressControl('Add option');
-  await typeText('Option name', 'thai');
+  await pressControl('Add options');
+  await typeText('New options', 'Greek\nthai');
   await pressControl('Add');
 
   expect(screen.getByText('Two options have the same name')).toBeVisible();
@@ -99,6 +114,31 @@ test('the "Move up" accessibility action reorders a field', async () => {
   await waitUntilIdle();
 
   expect(listControlNames(/^(Note|Weight), /)).toEqual(['Note, Text', 'Weight, Number · Required']);
+});
+
+describe('after a field is removed', () => {
+  async function removeWeightField() {
+    await openEditor('Weight log');
+    await pressControl(/^Weight, /);
+    await pressControl('Remove field');
+  }
+
+  test('Undo restores it at its index', async () => {
+    await removeWeightField();
+
+    await pressControl('Undo');
+
+    expect(listControlNames(/^(Note|Weight), /)).toEqual(['Weight, Number · Required', 'Note, Text']);
+  });
+
+  test('closing the editor hides Undo', async () => {
+    await removeWeightField();
+
+    await pressControl('Close');
+    await pressControl('Discard');
+
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
 });
 
 test('a double tap on Save creates one library', async () => {

@@ -33,11 +33,19 @@ test('a card shows the record count, unless its library is locked', async () => 
   expect(listCardNames()).toEqual(['Open, 1 entry', 'Vault, Locked']);
 });
 
+test('the card of an unlocked library says so', async () => {
+  await launchWithLibraries({ password: 'abcd' });
+
+  await openLibrary('Items', 'abcd');
+  await pressControl('Back');
+
+  expect(screen.getByText('Unlocked')).toBeVisible();
+});
+
 test('"Lock now" hides the count of an unlocked library', async () => {
   await launchWithLibraries({ password: 'abcd' });
   await openLibrary('Items', 'abcd');
   await pressControl('Back');
-  expect(screen.getByText('Unlocked')).toBeVisible();
 
   await longPressControl(/^Items, /);
   await pressControl('Lock now');
@@ -90,6 +98,14 @@ test('deleting the last library returns to the empty state', async () => {
   expect(screen.getByText('Create your first library')).toBeVisible();
 });
 
+test('the empty state opens Restore', async () => {
+  await launchApp();
+
+  await pressControl('Restore a backup');
+
+  expect(screen.getByRole('heading', { name: 'Restore' })).toBeVisible();
+});
+
 test('the grid mounts only a window of its libraries', async () => {
   await launchWithLibraries(...Array.from({ length: 200 }, () => ({})));
 
@@ -109,17 +125,30 @@ test('Retry loads the libraries after a failed read', async () => {
   expect(listCardNames()).toEqual(['Items, 0 entries']);
 });
 
-test('the backup reminder appears after 30 days, and stays dismissed after a restart', async () => {
-  const context = await createTestContext();
-  await createTestLibrary(context);
-  context.platform.clock.advance(30 * MS_PER_DAY);
-  const platform = await launchApp(context.platform);
-  expect(getControl('No backup yet. Back up now')).toBeVisible();
+describe('after 30 days without a backup', () => {
+  async function launchAfter30Days() {
+    const context = await createTestContext();
+    await createTestLibrary(context);
+    context.platform.clock.advance(30 * MS_PER_DAY);
+    return launchApp(context.platform);
+  }
 
-  await pressControl('Dismiss reminder');
-  await restartApp(platform);
+  test('the reminder opens Backup & Restore', async () => {
+    await launchAfter30Days();
 
-  expect(screen.queryByText('Back up now')).toBeNull();
+    await pressControl('No backup yet. Back up now');
+
+    expect(screen.getByRole('heading', { name: 'Backup & Restore' })).toBeVisible();
+  });
+
+  test('a dismissed reminder stays hidden after a restart', async () => {
+    const platform = await launchAfter30Days();
+
+    await pressControl('Dismiss reminder');
+    await restartApp(platform);
+
+    expect(screen.queryByText('Back up now')).toBeNull();
+  });
 });
 
 test('the chosen theme colours Home after a restart', async () => {

@@ -42,6 +42,23 @@ test('the graph number can be set to another number field', async () => {
   expect(getControl('Graph number, Waist')).toBeVisible();
 });
 
+test('the row of an unavailable view opens the field editor', async () => {
+  await openSettings({});
+
+  await pressControl('Calendar');
+
+  expect(screen.getByRole('heading', { name: 'Fields' })).toBeVisible();
+});
+
+test('duplicating the library returns to Home with the copy', async () => {
+  await openSettings({ records: [{ Name: 'Lamp' }] });
+
+  await pressControl('Duplicate library');
+  await pressControl('Duplicate');
+
+  expect(getControl('Items copy, 1 entry')).toBeVisible();
+});
+
 test('"Lock now" returns to Home with the library locked', async () => {
   await openSettings({ password: 'abcd' });
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { CheckboxMark } from '@/components/ui/CheckboxMark';
@@ -26,11 +26,14 @@ interface ColumnRowProps {
 }
 
 const CHECKBOX_SIZE = 20;
+/** A chip that leaves less than this to the column's name wraps onto its own line. */
+const MIN_TOGGLE_WIDTH = 130;
 
 export function ColumnRow(props: ColumnRowProps): ReactElement {
   const { setting, plannedColumn, isNewField, onToggle, onTargetPress, onAnswer } = props;
   const { column, isIncluded, type, field, convention } = setting;
   const { haptics } = usePlatform();
+  const { fontScale } = useWindowDimensions();
   const definition = FIELD_TYPE_DEFINITIONS[type];
   const targetLabel = isNewField ? definition.label : (field?.label ?? 'No field');
   const samples = formatColumnSamples(setting);
@@ -48,7 +51,7 @@ export function ColumnRow(props: ColumnRowProps): ReactElement {
             haptics.playSelection();
             onToggle();
           }}
-          style={styles.toggle}
+          style={[styles.toggle, { flexBasis: MIN_TOGGLE_WIDTH * fontScale }]}
         >
           <CheckboxMark isChecked={isIncluded} size={CHECKBOX_SIZE} />
           <View style={styles.texts}>
@@ -98,15 +101,16 @@ export function ColumnRow(props: ColumnRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   toggle: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
   },
   texts: { flex: 1 },
-  target: { maxWidth: '52%' },
+  target: { maxWidth: '100%', marginStart: 'auto' },
   details: { gap: SPACING.xs, marginStart: CHECKBOX_SIZE + SPACING.md, paddingVertical: SPACING.xs },
 });

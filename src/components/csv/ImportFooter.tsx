@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import type { ImportPlan } from '@/domain/csv/importPlan';
 import type { ImportSettings } from '@/domain/csv/importSettings';
-import type { ImportPlanState } from '@/hooks/useImportPlan';
+import type { ImportPlanState } from '@/hooks/csv/useImportPlan';
 import { formatCount, formatEntryCount, formatList } from '@/utils/phrases';
 
 import { ProblemSheet } from './ProblemSheet';

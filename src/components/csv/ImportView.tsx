@@ -6,8 +6,8 @@ import { Header } from '@/components/ui/Header';
 import { ProgressOverlay } from '@/components/ui/ProgressOverlay';
 import { Screen } from '@/components/ui/Screen';
 import type { ImportPlan } from '@/domain/csv/importPlan';
+import type { CsvImport } from '@/hooks/csv/useCsvImport';
 import type { Action } from '@/hooks/useAction';
-import type { CsvImport } from '@/hooks/useCsvImport';
 import type { Field } from '@/types/field';
 
 import { ImportPreviewView } from './ImportPreviewView';

@@ -14,7 +14,6 @@ import { FIELD_TYPE_DEFINITIONS } from '@/domain/fieldTypes';
 import { FieldInputs, type FieldInputsProps } from './FieldInputs';
 
 export interface FieldCardProps extends FieldInputsProps {
-  index: number;
   fieldCount: number;
   isExpanded: boolean;
   onExpand: (fieldId: string | null) => void;
@@ -23,8 +22,8 @@ export interface FieldCardProps extends FieldInputsProps {
 
 /** Memoized, so that a keystroke renders only the field that it changes. */
 export const FieldCard = memo(function FieldCard(props: FieldCardProps): ReactElement {
-  const { index, fieldCount, isExpanded, onExpand, onHeaderLayout, ...inputProps } = props;
-  const { field, actions, labelError, optionsError } = inputProps;
+  const { fieldCount, isExpanded, onExpand, onHeaderLayout, ...inputProps } = props;
+  const { field, index, actions, labelError, optionsError } = inputProps;
   const styles = useStyles();
   const { label: typeLabel, icon } = FIELD_TYPE_DEFINITIONS[field.type];
   const title = field.label.trim() || 'New field';

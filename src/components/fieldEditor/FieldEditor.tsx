@@ -15,9 +15,10 @@ import { TextField } from '@/components/ui/TextField';
 import { MAX_FIELD_COUNT } from '@/constants/limits';
 import { SPACING } from '@/constants/tokens';
 import { SUMMARY_FIELD_COUNT } from '@/domain/recordSummary';
-import { useFieldActions } from '@/hooks/useFieldActions';
-import { useFieldScrolling } from '@/hooks/useFieldScrolling';
-import type { LibraryFormErrors, LibraryFormState } from '@/hooks/useLibraryForm';
+import { useFieldActions } from '@/hooks/fieldEditor/useFieldActions';
+import { useFieldScrolling } from '@/hooks/fieldEditor/useFieldScrolling';
+import type { LibraryFormErrors, LibraryFormState } from '@/hooks/fieldEditor/useLibraryForm';
+import { hideSnackbar } from '@/stores/snackbarStore';
 import type { Field } from '@/types/field';
 import { formatCount } from '@/utils/phrases';
 
@@ -69,6 +70,8 @@ export function FieldEditor(props: FieldEditorProps): ReactElement {
 
   const submitForm = (): void => {
     Keyboard.dismiss();
+    // A save in progress would not include a field that Undo restores.
+    hideSnackbar();
     void form.submitForm(onSave, showFirstError);
   };
 

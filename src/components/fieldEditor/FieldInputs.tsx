@@ -10,8 +10,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SIZES, SPACING } from '@/constants/tokens';
 import { usePlatform } from '@/contexts/ServicesContext';
 import { FIELD_TYPE_DEFINITIONS, isChoiceField } from '@/domain/fieldTypes';
-import type { FieldActions } from '@/hooks/useFieldActions';
-import type { FieldErrors } from '@/hooks/useLibraryForm';
+import type { FieldActions } from '@/hooks/fieldEditor/useFieldActions';
+import type { FieldErrors } from '@/hooks/fieldEditor/useLibraryForm';
 import { type Field, FIELD_TYPES } from '@/types/field';
 import type { EditedField } from '@/types/libraryForm';
 
@@ -19,6 +19,7 @@ import { OptionsEditor } from './OptionsEditor';
 
 export interface FieldInputsProps extends FieldErrors {
   field: EditedField;
+  index: number;
   /** The field as it is saved; undefined for a new field. */
   storedField: Field | undefined;
   actions: FieldActions;
@@ -30,7 +31,7 @@ const MIN_INPUT_WIDTH = 150;
 
 /** The contents of an expanded field card. */
 export function FieldInputs(props: FieldInputsProps): ReactElement {
-  const { field, storedField, actions, labelInputRef, labelError, optionsError } = props;
+  const { field, index, storedField, actions, labelInputRef, labelError, optionsError } = props;
   const { haptics } = usePlatform();
   const inputStyle = { flexGrow: 1, flexBasis: MIN_INPUT_WIDTH * useWindowDimensions().fontScale };
   const isRetyped = storedField !== undefined && storedField.type !== field.type;
@@ -88,7 +89,7 @@ export function FieldInputs(props: FieldInputsProps): ReactElement {
           icon="delete-outline"
           variant="destructive"
           isCompact
-          onPress={() => actions.removeField(field.id)}
+          onPress={() => actions.removeField(field, index)}
           style={styles.remove}
         />
       </View>

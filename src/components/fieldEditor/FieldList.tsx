@@ -2,7 +2,7 @@ import { type ComponentProps, createContext, type ReactElement, use } from 'reac
 
 import { SortableList } from '@/components/reorder/SortableList';
 import { findField } from '@/domain/fieldValues';
-import type { LibraryFormErrors } from '@/hooks/useLibraryForm';
+import type { LibraryFormErrors } from '@/hooks/fieldEditor/useLibraryForm';
 import type { Field } from '@/types/field';
 import type { EditedField } from '@/types/libraryForm';
 

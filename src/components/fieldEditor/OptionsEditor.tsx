@@ -8,7 +8,7 @@ import { MenuSheet } from '@/components/ui/MenuSheet';
 import { TextPromptDialog } from '@/components/ui/TextPromptDialog';
 import { MAX_OPTION_COUNT } from '@/constants/limits';
 import { getOptionNameError } from '@/domain/libraryValidation';
-import { useOptionRemoval } from '@/hooks/useOptionRemoval';
+import { useOptionRemoval } from '@/hooks/fieldEditor/useOptionRemoval';
 import type { Field } from '@/types/field';
 import type { EditedOption } from '@/types/libraryForm';
 
@@ -26,6 +26,18 @@ function getHint(optionCount: number): string | undefined {
   return optionCount > 0 ? 'Tap an option to rename or reorder it' : undefined;
 }
 
+function splitOptionNames(text: string): string[] {
+  return text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter((name) => name !== '');
+}
+
+function getAdditionError(text: string, existingNames: readonly string[]): string | undefined {
+  const [firstName = '', ...otherNames] = splitOptionNames(text);
+  return getOptionNameError(firstName, [...existingNames, ...otherNames]);
+}
+
 export function OptionsEditor({ options, storedField, error, onChange }: OptionsEditorProps): ReactElement {
   const [dialog, setDialog] = useState<'add' | 'menu' | 'rename' | 'reorder' | null>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -36,17 +48,18 @@ export function OptionsEditor({ options, storedField, error, onChange }: Options
   const names = options.map((option) => option.name);
   const visibleOptions = areAllVisible ? options : options.slice(0, INITIAL_CHIP_COUNT);
   const selectedName = names[selectedIndex] ?? '';
+  const unselectedNames = names.filter((name) => name !== selectedName);
 
   const openMenu = (index: number): void => {
     setSelectedIndex(index);
     setDialog('menu');
   };
 
-  const addOption = (name: string | null): void => {
+  const addOptions = (text: string | null): void => {
     setDialog(null);
-    if (name === null) return;
+    if (text === null) return;
     setAreAllVisible(true);
-    onChange([...options, { name, sourceName: null }]);
+    onChange([...options, ...splitOptionNames(text).map((name) => ({ name, sourceName: null }))]);
   };
 
   const renameOption = (name: string | null): void => {
@@ -77,7 +90,7 @@ export function OptionsEditor({ options, storedField, error, onChange }: Options
             <Chip label={`Show all ${options.length}`} onPress={() => setAreAllVisible(true)} />
           )}
           {options.length < MAX_OPTION_COUNT && (
-            <Chip label="Add option" icon="add" onPress={() => setDialog('add')} />
+            <Chip label="Add options" icon="add" onPress={() => setDialog('add')} />
           )}
         </ChipGroup>
       </FormField>
@@ -97,11 +110,13 @@ export function OptionsEditor({ options, storedField, error, onChange }: Options
       />
       {dialog === 'add' && (
         <TextPromptDialog
-          title="New option"
-          label="Option name"
+          isMultiline
+          title="Add options"
+          label="New options"
+          hint="Type or paste one option on each line"
           confirmLabel="Add"
-          getError={(name) => getOptionNameError(name, names)}
-          onResult={addOption}
+          getError={(text) => getAdditionError(text, names)}
+          onResult={addOptions}
         />
       )}
       {dialog === 'rename' && (
@@ -110,12 +125,7 @@ export function OptionsEditor({ options, storedField, error, onChange }: Options
           label="Option name"
           confirmLabel="Rename"
           initialText={selectedName}
-          getError={(name) =>
-            getOptionNameError(
-              name,
-              names.filter((other) => other !== selectedName),
-            )
-          }
+          getError={(name) => getOptionNameError(name, unselectedNames)}
           onResult={renameOption}
         />
       )}

@@ -14,6 +14,11 @@ import type { Field } from '@/types/field';
 import type { IconName } from '@/types/icon';
 import { VIEW_TYPES } from '@/types/library';
 
+interface ViewSettingRowsProps {
+  /** Called from the row of a view that lacks its fields. */
+  onEditFields: () => void;
+}
+
 interface SettingRowProps<Name extends keyof LibraryViewSettings> {
   name: Name;
   label: string;
@@ -60,7 +65,7 @@ function toFieldOption({ id, label, type }: Field): SheetOption<string> {
   return { value: id, label, icon: FIELD_TYPE_DEFINITIONS[type].icon };
 }
 
-export function ViewSettingRows(): ReactElement {
+export function ViewSettingRows({ onEditFields }: ViewSettingRowsProps): ReactElement {
   const { fields } = useLibrary();
   const views = VIEW_TYPES.filter((view) => isViewAvailable(view, fields));
   const viewOptions = views.map((view) => ({ value: view, ...VIEWS[view] }));
@@ -79,7 +84,13 @@ export function ViewSettingRows(): ReactElement {
           options={dateOptions}
         />
       ) : (
-        <Row label="Calendar" icon="calendar-month" description="Needs a date field" />
+        <Row
+          label="Calendar"
+          icon="calendar-month"
+          description="Needs a date field"
+          hasChevron
+          onPress={onEditFields}
+        />
       )}
       {hasGraph && (
         <SettingRow name="graphXFieldId" label="Graph date" icon="swap-horiz" options={dateOptions} />
@@ -87,7 +98,13 @@ export function ViewSettingRows(): ReactElement {
       {hasGraph ? (
         <SettingRow name="graphYFieldId" label="Graph number" icon="show-chart" options={numberOptions} />
       ) : (
-        <Row label="Graph" icon="show-chart" description="Needs a date and a number field" />
+        <Row
+          label="Graph"
+          icon="show-chart"
+          description="Needs a date and a number field"
+          hasChevron
+          onPress={onEditFields}
+        />
       )}
     </RowGroup>
   );

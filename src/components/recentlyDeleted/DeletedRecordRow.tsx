@@ -28,7 +28,12 @@ export function DeletedRecordRow({ record, onPress }: DeletedRecordRowProps): Re
       trailing={
         daysLeft !== null && (
           <View style={styles.trailing}>
-            <AppText variant="caption" color={daysLeft <= URGENT_DAY_COUNT ? 'error' : 'onSurfaceVariant'}>
+            <AppText
+              variant="caption"
+              color={daysLeft <= URGENT_DAY_COUNT ? 'error' : 'onSurfaceVariant'}
+              align="right"
+              style={styles.daysLeft}
+            >
               {`${formatCount(daysLeft, 'day')} left`}
             </AppText>
             <Icon name="more-vert" size={20} />
@@ -40,5 +45,14 @@ export function DeletedRecordRow({ record, onPress }: DeletedRecordRowProps): Re
 }
 
 const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: 2, marginEnd: -6, pointerEvents: 'none' },
+  // With large text the days wrap, which leaves the width to the record's title.
+  trailing: {
+    maxWidth: 112,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    marginEnd: -6,
+    pointerEvents: 'none',
+  },
+  daysLeft: { flexShrink: 1 },
 });

@@ -17,7 +17,7 @@ import { DragHandle, SortableList } from './SortableList';
 interface ReorderSheetProps<Item> {
   title: string;
   items: readonly Item[];
-  /** The item that the user chose. A long list displays only the items around it. */
+  /** The item that the user chose, which is highlighted. A long list displays only the items around it. */
   anchorIndex: number;
   getKey: (item: Item) => string;
   getLabel: (item: Item) => string;
@@ -60,7 +60,8 @@ export function ReorderSheet<Item>(props: ReorderSheetProps<Item>): ReactElement
       {renderLeading?.(item)}
       <AppText
         variant="bodyMedium"
-        numberOfLines={1}
+        color={item === initialItems[anchorIndex] ? 'primary' : 'onSurface'}
+        numberOfLines={2}
         style={[styles.label, renderLeading && styles.indented]}
       >
         {getLabel(item)}

@@ -23,12 +23,12 @@ export function useImportPlan(preview: ImportPreview): ImportPlanState {
 
   useEffect(() => {
     const controller = new AbortController();
-    const finish = (plan: ImportPlan | null, errorMessage: string | null): void => {
+    const storeResult = (plan: ImportPlan | null, errorMessage: string | null): void => {
       if (!controller.signal.aborted) setResult({ preview, plan, errorMessage });
     };
     planImport(context, preview, { signal: controller.signal }).then(
-      (plan) => finish(plan, null),
-      (error: unknown) => finish(null, getUserMessage(error, 'The rows couldn’t be checked.')),
+      (plan) => storeResult(plan, null),
+      (error: unknown) => storeResult(null, getUserMessage(error, 'The rows couldn’t be checked.')),
     );
     return () => controller.abort();
   }, [context, preview]);

@@ -6,7 +6,7 @@ import { getUserMessage, TaskCancelledError } from '@/domain/errors';
 import { changeHeaderRow, createImportPreview, type ImportPreview } from '@/services/csv/importPreview';
 import { runSystemDialog } from '@/services/locks/autoLock';
 
-import { type Action, useAction } from './useAction';
+import { type Action, useAction } from '../useAction';
 
 export interface CsvImport {
   /** Null until a file has been read. */

@@ -13,8 +13,8 @@ import { getLibraryScreenState } from '@/stores/libraryScreenStore';
 import { showSnackbar } from '@/stores/snackbarStore';
 import type { RecordQuery } from '@/types/viewState';
 
-import { type Action, useAction } from './useAction';
-import { useLibraryQuery } from './useServiceQuery';
+import { type Action, useAction } from '../useAction';
+import { useLibraryQuery } from '../useServiceQuery';
 
 export interface ExportScopes {
   recordCount: number;

@@ -7,7 +7,7 @@ import { libraryDefinitionSchema } from '@/domain/libraryValidation';
 import { clearUnsavedForm, getUnsavedForm, setUnsavedForm } from '@/stores/fieldEditorStore';
 import type { LibraryForm } from '@/types/libraryForm';
 
-import { useDiscardGuard } from './useDiscardGuard';
+import { useDiscardGuard } from '../useDiscardGuard';
 
 export interface FieldErrors {
   labelError?: string;

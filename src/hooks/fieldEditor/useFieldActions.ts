@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { useServiceContext } from '@/contexts/ServicesContext';
 import { getUserMessage } from '@/domain/errors';
@@ -8,7 +8,7 @@ import { applyOptionSuggestions, BLANK_FIELD, toEditedField } from '@/domain/lib
 import { canSuggestOptions } from '@/domain/optionSuggestions';
 import { generateFieldId } from '@/services/context';
 import { listOptionSuggestions } from '@/services/fieldChanges';
-import { showSnackbar } from '@/stores/snackbarStore';
+import { hideSnackbar, showSnackbar, useSnackbarStore } from '@/stores/snackbarStore';
 import type { Field, FieldType } from '@/types/field';
 import type { EditedField } from '@/types/libraryForm';
 import { moveItem } from '@/utils/moveItem';
@@ -22,7 +22,14 @@ export interface FieldActions {
   /** A stored field that becomes a choice gets its distinct values as options. */
   changeFieldType: (fieldId: string, type: FieldType) => void;
   moveField: (fromIndex: number, toIndex: number) => void;
-  removeField: (fieldId: string) => void;
+  /** Offers Undo, which inserts `field` at `index` again. */
+  removeField: (field: EditedField, index: number) => void;
+}
+
+const REMOVAL_TEXT = 'Field removed';
+
+function hideRemovalSnackbar(): void {
+  if (useSnackbarStore.getState().message?.text === REMOVAL_TEXT) hideSnackbar();
 }
 
 /** Returns the edits of the field list. The result is stable, so that a keystroke renders one field. */
@@ -31,6 +38,9 @@ export function useFieldActions(
   storedFields: readonly Field[],
 ): FieldActions {
   const context = useServiceContext();
+  // Undo changes the form's state, so it must not outlive the editor.
+  useEffect(() => hideRemovalSnackbar, []);
+
   return useMemo(() => {
     function updateFields(update: (fields: EditedField[]) => EditedField[]): void {
       updateValues((values) => ({ ...values, fields: update(values.fields) }));
@@ -38,6 +48,14 @@ export function useFieldActions(
 
     function replaceField(fieldId: string, update: (field: EditedField) => EditedField): void {
       updateFields((fields) => fields.map((field) => (field.id === fieldId ? update(field) : field)));
+    }
+
+    function restoreField(field: EditedField, index: number): void {
+      updateFields((fields) => {
+        // After a double tap on Undo, `fields` already contains the field.
+        const otherFields = fields.filter(({ id }) => id !== field.id);
+        return [...otherFields.slice(0, index), field, ...otherFields.slice(index)];
+      });
     }
 
     async function prefillOptions({ libraryId, id }: Field, type: FieldType): Promise<void> {
@@ -68,7 +86,13 @@ export function useFieldActions(
         }
       },
       moveField: (fromIndex, toIndex) => updateFields((fields) => moveItem(fields, fromIndex, toIndex)),
-      removeField: (fieldId) => updateFields((fields) => fields.filter((field) => field.id !== fieldId)),
+      removeField(field, index) {
+        updateFields((fields) => fields.filter(({ id }) => id !== field.id));
+        showSnackbar({
+          text: REMOVAL_TEXT,
+          action: { label: 'Undo', onPress: () => restoreField(field, index) },
+        });
+      },
     };
   }, [context, storedFields, updateValues]);
 }

@@ -7,8 +7,8 @@ import { showSnackbar } from '@/stores/snackbarStore';
 import type { RecordKey } from '@/types/record';
 import { formatEntryCount } from '@/utils/phrases';
 
-import { useAction } from './useAction';
-import { useConfirmation } from './useConfirmation';
+import { useAction } from '../useAction';
+import { useConfirmation } from '../useConfirmation';
 
 export interface DeletedRecordActions {
   restoreKeys: (keys: readonly RecordKey[]) => void;

@@ -7,8 +7,8 @@ import type { Field } from '@/types/field';
 import type { EditedOption } from '@/types/libraryForm';
 import { formatCount } from '@/utils/phrases';
 
-import { useAction } from './useAction';
-import { useConfirmation } from './useConfirmation';
+import { useAction } from '../useAction';
+import { useConfirmation } from '../useConfirmation';
 
 interface OptionRemoval {
   /** Removes an unused option at once, and asks first when records use it. */
