@@ -50,8 +50,13 @@ export function SegmentedControl<Value>({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  control: { flexDirection: 'row', borderRadius: RADII.input, backgroundColor: colors.surfaceVariant },
-  segment: { flex: 1, minHeight: SIZES.touchTarget, padding: 3 },
+  control: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADII.input,
+    backgroundColor: colors.surfaceVariant,
+  },
+  segment: { flexGrow: 1, maxWidth: '100%', minHeight: SIZES.touchTarget, padding: 3 },
   face: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xs, borderRadius: RADII.input - 3 },
   selectedFace: { backgroundColor: colors.surface, boxShadow: SHADOWS.card },
 }));
