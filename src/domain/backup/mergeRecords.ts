@@ -35,12 +35,16 @@ export function mapFields(mergedFields: readonly Field[], sides: Record<Side, Fi
   }));
 }
 
-/** Takes each value from `preferredSide`, or from the other copy for a field that this side's schema lacks. */
+/**
+ * Takes each value from `preferredSide`, or from the other copy for a field that this side's schema lacks.
+ * When `isTie`, both copies hold the same edit, so the other copy's value replaces one that conversion would clear.
+ */
 export function mergeValues(
   mappings: readonly FieldMapping[],
   copies: Partial<Record<Side, RecordValues>>,
   preferredSide: Side,
   format: TextFormat,
+  isTie = false,
 ): MergedValues {
   const result: MergedValues = { values: {}, convertedCount: 0, clearedCount: 0 };
   const otherSide = preferredSide === 'phone' ? 'file' : 'phone';
@@ -51,9 +55,11 @@ export function mergeValues(
     if (!sourceField || !sourceValues) continue;
 
     const sourceValue = sourceValues[sourceField.id];
-    const value = convertValue(sourceValue, sourceField, mapping.merged, format);
+    const isRetyped = sourceField.type !== mapping.merged.type;
+    const tiedValue = isTie && isRetyped ? copies[otherSide]?.[sourceField.id] : undefined;
+    const value = convertValue(sourceValue, sourceField, mapping.merged, format) ?? tiedValue;
     if (value !== undefined) result.values[sourceField.id] = value;
-    if (sourceValue === undefined || sourceField.type === mapping.merged.type) continue;
+    if (sourceValue === undefined || !isRetyped) continue;
     if (value === undefined) result.clearedCount += 1;
     else result.convertedCount += 1;
   }

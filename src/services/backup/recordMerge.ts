@@ -39,7 +39,8 @@ function mergeFileRecord(
 ): MergedRecord {
   const isFileNewer = !phoneRecord || isFileCopyNewer(phoneRecord, fileRecord);
   const copies = { phone: phoneRecord?.values, file: fileRecord.values };
-  const { values, ...counts } = mergeValues(mappings, copies, isFileNewer ? 'file' : 'phone', locale);
+  const isTie = phoneRecord?.updatedAt === fileRecord.updatedAt;
+  const { values, ...counts } = mergeValues(mappings, copies, isFileNewer ? 'file' : 'phone', locale, isTie);
   const record = { ...(isFileNewer ? fileRecord : phoneRecord), values };
   if (phoneRecord?.deletedAt !== null) return { ...counts, record, phoneRecord, status: 'added' };
   const isUnchanged = !isFileNewer && haveEqualValues(mappings, values, phoneRecord.values);

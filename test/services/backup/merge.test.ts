@@ -186,6 +186,14 @@ describe('fields', () => {
     expect(await mergeAndListValues()).toEqual([{}, { Name: 12 }]);
   });
 
+  test("takes the file's value on a tie when conversion would clear the phone's", async () => {
+    await arrangeLibrary({ records: [{ Name: 'thai food' }] });
+    redefineFileField('Name', { type: 'singleChoice', options: ['Thai'] });
+    editFileRecord('Name', 'Thai');
+
+    expect(await mergeAndListValues()).toEqual([{ Name: 'Thai' }]);
+  });
+
   test('previews converted and cleared values', async () => {
     await arrangeLibrary({ records: [{ Name: '12' }, { Name: '13' }, { Name: 'abc' }] });
     redefineFileField('Name', { type: 'number' });
