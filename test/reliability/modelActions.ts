@@ -27,7 +27,7 @@ import {
   type TestContext,
   toTestLibrary,
 } from '../support/builders';
-import { importCsvText } from '../support/csvImport';
+import { importCsvLibrary } from '../support/csvFiles';
 import {
   convertModelValues,
   copyForBackup,
@@ -114,7 +114,7 @@ export const MODEL_ACTIONS: Record<string, (step: Step) => Promise<unknown>> = {
     addModelLibrary(step, (await createTestLibrary(step.context, { fields: ALL_TYPE_FIELDS })).id),
 
   importLibrary: async (step) => {
-    const id = await importCsvText(step.context, `Name,Count\nPens,${step.seed}`);
+    const { id } = (await importCsvLibrary(step.context, `Name,Count\nPens,${step.seed}`)).library;
     const [record] = await listRecords(step.context, id);
     const library = await addModelLibrary(step, id);
     library.records[record.id] = { values: { Name: 'Pens', Count: step.seed }, isDeleted: false };

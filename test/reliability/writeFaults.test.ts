@@ -30,7 +30,7 @@ import {
   saveTestRecord,
   type TestContext,
 } from '../support/builders';
-import { importCsvText } from '../support/csvImport';
+import { importCsvLibrary, importCsvRecords } from '../support/csvFiles';
 
 // Restores and first unlocks have the same test in test/services/backup.
 
@@ -81,8 +81,8 @@ const ACTIONS: Record<string, (scenario: Scenario) => Promise<unknown>> = {
   deleteRecords: ({ context, id, record }) => deleteRecords(context, id, [record.key]),
   restoreRecords: ({ context, id, deletedKey }) => restoreRecords(context, id, [deletedKey]),
   purgeRecords: ({ context, id, deletedKey }) => purgeRecords(context, id, [deletedKey]),
-  importLibrary: ({ context }) => importCsvText(context, 'Name,Count\nPens,3\nClips,40'),
-  importRecords: ({ context, id }) => importCsvText(context, 'Name\nPens\nClips', id),
+  importLibrary: ({ context }) => importCsvLibrary(context, 'Name,Count\nPens,3\nClips,40'),
+  importRecords: ({ context, id }) => importCsvRecords(context, id, 'Name\nPens\nClips'),
   saveViewState: ({ context, id }) => saveViewState(context, id, { ...DEFAULT_VIEW_STATE, graphRange: 'y1' }),
   updateSettings: ({ context }) => updateSettings(context, { themePreference: 'moss' }),
   setPassword: ({ context, id }) => setPassword(context, id, 'abcd'),

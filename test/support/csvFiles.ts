@@ -32,11 +32,30 @@ export async function listImportedValues(context: TestContext, libraryId: string
   return (await listLabelledValues(context, libraryId)).reverse();
 }
 
+export async function importCsvLibrary(
+  context: TestContext,
+  contents: string | Bytes,
+  choices?: ImportChoices,
+) {
+  const plan = await planCsv(context, await previewCsv(context, contents), choices);
+  return { plan, ...(await importLibrary(context, 'Items', plan)) };
+}
+
+export async function importCsvRecords(
+  context: TestContext,
+  libraryId: string,
+  contents: string | Bytes,
+  choices?: ImportChoices,
+) {
+  const plan = await planCsv(context, await previewCsv(context, contents, libraryId), choices);
+  await importRecords(context, libraryId, plan);
+  return plan;
+}
+
 /** Imports into a new library on a new phone, and returns what was stored. */
 export async function importCsv(contents: string | Bytes, choices?: ImportChoices) {
   const context = await createTestContext();
-  const plan = await planCsv(context, await previewCsv(context, contents), choices);
-  const { library, fields } = await importLibrary(context, 'Items', plan);
+  const { plan, library, fields } = await importCsvLibrary(context, contents, choices);
   return {
     plan,
     library,
@@ -52,8 +71,7 @@ export async function importCsvInto(
   contents: string | Bytes,
   choices?: ImportChoices,
 ) {
-  const plan = await planCsv(context, await previewCsv(context, contents, libraryId), choices);
-  await importRecords(context, libraryId, plan);
+  const plan = await importCsvRecords(context, libraryId, contents, choices);
   return { plan, records: await listImportedValues(context, libraryId) };
 }
 
