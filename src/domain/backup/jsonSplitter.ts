@@ -1,5 +1,3 @@
-import { createUtf8Decoder } from '@/utils/utf8Decoder';
-
 import { INVALID_BACKUP_REASONS, InvalidBackupError } from './format';
 import { findCharacter, findJsonValueEnd } from './jsonValueEnd';
 
@@ -62,7 +60,7 @@ function rejectOnError<Result>(reason: string, operation: () => Result): Result 
  * Without a JIT, that is several times faster than a parser that emits a token for each value.
  */
 export function createJsonSplitter(): JsonSplitter {
-  const decodeUtf8 = createUtf8Decoder();
+  const decoder = new TextDecoder('utf-8', { fatal: true });
   let state: State = 'start';
   let key = '';
   let text = '';
@@ -112,7 +110,7 @@ export function createJsonSplitter(): JsonSplitter {
   return {
     split(bytes) {
       const isEnd = bytes.length === 0;
-      text += rejectOnError(ENCODING_REASON, () => decodeUtf8(bytes, isEnd));
+      text += rejectOnError(ENCODING_REASON, () => decoder.decode(bytes, { stream: !isEnd }));
       const parts = isEnd || text.length > nextScanLength ? consumeText() : [];
       if (isEnd && state === 'start') throw new InvalidBackupError('It is empty.');
       if (isEnd && state !== 'end') {
