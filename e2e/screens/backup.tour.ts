@@ -1,15 +1,11 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { DEMO_PASSWORD } from '../../dev/datasets/demoPassword';
 import { downloadBackup, openBackupScreen, pickBackup } from '../support/backups';
-import { openPreview, pressControls, setFault, typeText } from '../support/preview';
+import { openPreview, pressControls, setFault, typeText, waitForText } from '../support/preview';
 import { test } from '../support/tour';
-
-async function waitForText(page: Page, text: string | RegExp) {
-  await expect(page.getByText(text).last()).toBeVisible();
-}
 
 /** Returns a backup of the demo data in which one library is newer, has a retyped field and has a new lock. */
 async function downloadDivergedBackup(page: Page) {
@@ -35,7 +31,7 @@ test('an empty phone, and a file that is not a backup', async ({ page, inspectSc
   await (await fileChooser).element().dispatchEvent('cancel');
   await inspectScreen('restore-choose-file');
 
-  await pickBackup(page, { text: '{"shopping":["milk"]}' }, 'Choose file');
+  await pickBackup(page, { text: '{"shopping":["milk"]}' }, 'Choose a file');
   await waitForText(page, 'This file is not a valid backup');
   await inspectScreen('restore-invalid-file');
 });

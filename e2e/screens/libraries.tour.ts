@@ -9,14 +9,11 @@ import {
   setFault,
   typeText,
   unlockDemoLibrary,
+  waitForText,
 } from '../support/preview';
 import { test } from '../support/tour';
 
 const DAY_MS = 86_400_000;
-
-async function waitForText(page: Page, text: string | RegExp) {
-  await expect(page.getByText(text).last()).toBeVisible();
-}
 
 async function openLibrarySettings(page: Page, libraryName: string) {
   await openLibrary(page, libraryName);

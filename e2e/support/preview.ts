@@ -36,6 +36,10 @@ export async function typeText(page: Page, label: string, text: string) {
     .fill(text);
 }
 
+export async function waitForText(page: Page, text: string | RegExp) {
+  await expect(page.getByText(text).last()).toBeVisible();
+}
+
 export async function openLibrary(page: Page, name: string) {
   await pressControls(page, new RegExp(`^${name}, `));
 }

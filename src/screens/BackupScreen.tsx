@@ -16,7 +16,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SPACING } from '@/constants/tokens';
-import { useBackupCreation } from '@/hooks/useBackupCreation';
+import { useBackupCreation } from '@/hooks/backup/useBackupCreation';
 import { useAppQuery } from '@/hooks/useServiceQuery';
 import type { ScreenProps } from '@/navigation/routes';
 import { type BackupStatus, getBackupStatus } from '@/services/backup/backupStatus';

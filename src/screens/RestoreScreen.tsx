@@ -6,8 +6,8 @@ import { RestoreResult } from '@/components/backup/RestoreResult';
 import { Header } from '@/components/ui/Header';
 import { ProgressOverlay } from '@/components/ui/ProgressOverlay';
 import { Screen } from '@/components/ui/Screen';
-import { useBackupPicker } from '@/hooks/useBackupPicker';
-import type { RestoreOutcome } from '@/hooks/useRestoreCommit';
+import { useBackupPicker } from '@/hooks/backup/useBackupPicker';
+import type { RestoreOutcome } from '@/hooks/backup/useRestoreCommit';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElement {

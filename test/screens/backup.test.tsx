@@ -61,7 +61,8 @@ test('a full disk is reported and nothing is shared', async () => {
   expect(platform.effects.sharedFiles).toEqual([]);
 });
 
-test('Cancel stops the backup before it is shared', async () => {
+/** Starts a backup whose first write waits for `resumeWrite`. */
+async function startPausedBackup() {
   const platform = await openWithLibrary();
   let resumeWrite = () => {};
   const writeDelay = new Promise<void>((resolve) => (resumeWrite = resolve));
@@ -69,6 +70,21 @@ test('Cancel stops the backup before it is shared', async () => {
     description.startsWith('write cache') ? writeDelay : undefined,
   );
   await pressControl('Create backup');
+  return { platform, resumeWrite };
+}
+
+test('the progress overlay hides the covered controls from TalkBack', async () => {
+  await startPausedBackup();
+
+  const coveredContents = screen.UNSAFE_getAllByProps({ importantForAccessibility: 'no-hide-descendants' });
+
+  expect(coveredContents.flatMap((view) => view.findAllByProps({ label: 'Save to a folder' }))).not.toEqual(
+    [],
+  );
+});
+
+test('Cancel stops the backup before it is shared', async () => {
+  const { platform, resumeWrite } = await startPausedBackup();
 
   await pressControl('Cancel');
   resumeWrite();

@@ -57,7 +57,7 @@ test('a dismissed picker leaves a button that opens it again', async () => {
 
   await pressControl('Restore');
 
-  expect(getControl('Choose file')).toBeEnabled();
+  expect(getControl('Choose a file')).toBeEnabled();
 });
 
 test('an unreadable file is not called an invalid backup', async () => {
@@ -69,10 +69,28 @@ test('an unreadable file is not called an invalid backup', async () => {
   expect(screen.getByText('The file couldn’t be read')).toBeVisible();
 });
 
+test('the confirmation counts the libraries when all of them are new', async () => {
+  await previewForeignBackup();
+
+  await pressControl('Merge backup');
+
+  expect(screen.getByText(/^1 library will be added to this phone/)).toBeVisible();
+});
+
+test('the confirmation warns that deleted records return when a library is on both sides', async () => {
+  const phone = await createTestContext();
+  await createTestLibrary(phone, { records: RECORDS });
+  const backupText = await createBackupText(phone);
+  await pickBackup(await launchApp(phone.platform), backupText);
+
+  await pressControl('Merge backup');
+
+  expect(screen.getByText(/deleted since this backup was made will come back/)).toBeVisible();
+});
+
 test('Merge adds the libraries of the backup after a confirmation', async () => {
   await previewForeignBackup();
   await pressControl('Merge backup');
-  expect(screen.getByText(/deleted since this backup was made will come back/)).toBeVisible();
 
   await pressControl('Merge');
   await pressControl('Done');
@@ -81,13 +99,20 @@ test('Merge adds the libraries of the backup after a confirmation', async () => 
   expect(screen.getByLabelText(/^Diary, /)).toBeVisible();
 });
 
-test('Replace names what it deletes and stays disabled until the exact word is typed', async () => {
+test('Replace names the libraries that it deletes', async () => {
+  await previewForeignBackup();
+
+  await pressControl('Replace');
+
+  expect(screen.getByText('Diary.')).toBeVisible();
+});
+
+test('Replace stays disabled until the exact word is typed', async () => {
   await previewForeignBackup();
 
   await pressControl('Replace');
   await typeText('Type REPLACE to confirm', 'replace');
 
-  expect(screen.getByText('Diary.')).toBeVisible();
   expect(getControl('Replace everything')).toBeDisabled();
 });
 

@@ -19,10 +19,14 @@ export function RestoreFilePrompt({ error, isBusy, onPick }: RestoreFilePromptPr
     return (
       <EmptyState
         icon={{ name: 'inventory-2', hue: 'yellow' }}
+        sideIcons={[
+          { name: 'smartphone', hue: 'blue' },
+          { name: 'folder-open', hue: 'green' },
+        ]}
         title="Choose a backup file"
         message="Its name usually starts with “fieldkeep-backup”. You will see what it holds before anything changes."
       >
-        <Button label="Choose file" icon="folder-open" isBusy={isBusy} onPress={onPick} />
+        <Button label="Choose a file" icon="folder-open" isBusy={isBusy} onPress={onPick} />
       </EmptyState>
     );
   }

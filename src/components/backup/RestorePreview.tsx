@@ -8,8 +8,8 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { RadioRow } from '@/components/ui/SelectionRows';
-import { useMergeGrants } from '@/hooks/useMergeGrants';
-import { type RestoreOutcome, useRestoreCommit } from '@/hooks/useRestoreCommit';
+import { useMergeGrants } from '@/hooks/backup/useMergeGrants';
+import { type RestoreOutcome, useRestoreCommit } from '@/hooks/backup/useRestoreCommit';
 import type { InspectedBackup } from '@/services/backup/inspectBackup';
 
 import { BackupFileCard } from './BackupFileCard';

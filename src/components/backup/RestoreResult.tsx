@@ -9,7 +9,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SPACING } from '@/constants/tokens';
-import type { RestoreOutcome } from '@/hooks/useRestoreCommit';
+import type { RestoreOutcome } from '@/hooks/backup/useRestoreCommit';
 import type { StagedBackup } from '@/services/backup/stageBackup';
 import { hasPassword } from '@/services/locks/lockSession';
 
@@ -44,6 +44,12 @@ export function RestoreResult({ backup, outcome, onDone }: RestoreResultProps): 
             {isMerge ? 'The newer version of each merged entry was kept.' : 'Your libraries are back.'}
           </AppText>
         </View>
+        <LibraryNotice
+          icon="lock-outline"
+          title="Still locked:"
+          libraries={addedLibraries.filter(hasPassword)}
+          explanation="Use the password from when the backup was made, and keep the file until you have unlocked each one."
+        />
         {isMerge ? (
           <>
             <Card>
@@ -54,12 +60,6 @@ export function RestoreResult({ backup, outcome, onDone }: RestoreResultProps): 
         ) : (
           <BackupFileCard backup={backup} />
         )}
-        <LibraryNotice
-          icon="lock-outline"
-          title="Still locked:"
-          libraries={addedLibraries.filter(hasPassword)}
-          explanation="Unlock with the password from when the backup was made. Keep the file until you have."
-        />
       </ScrollContent>
     </Screen>
   );

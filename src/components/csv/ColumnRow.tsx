@@ -27,7 +27,7 @@ interface ColumnRowProps {
 
 const CHECKBOX_SIZE = 20;
 /** A chip that leaves less than this to the column's name wraps onto its own line. */
-const MIN_TOGGLE_WIDTH = 130;
+const MIN_TOGGLE_WIDTH = 116;
 
 export function ColumnRow(props: ColumnRowProps): ReactElement {
   const { setting, plannedColumn, isNewField, onToggle, onTargetPress, onAnswer } = props;

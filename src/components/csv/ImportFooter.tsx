@@ -65,12 +65,12 @@ export function ImportFooter(props: ImportFooterProps): ReactElement {
   );
   const unansweredLabels = plan.columns
     .filter(({ isUnanswered }) => isUnanswered)
-    .map(({ column }) => column.label);
+    .map(({ column }) => `“${column.label}”`);
   return (
     <>
       {unansweredLabels.length > 0 && (
-        <AppText variant="caption" color="onSurfaceVariant" align="center" numberOfLines={2}>
-          {`${formatList(unansweredLabels, MAX_NAMED_COLUMN_COUNT)} will stay text unless you answer.`}
+        <AppText variant="caption" color="onSurfaceVariant" align="center" numberOfLines={3}>
+          {`${formatList(unansweredLabels, MAX_NAMED_COLUMN_COUNT)} will be imported as text unless you answer above.`}
         </AppText>
       )}
       {plan.problemCount === 0 ? (

@@ -47,7 +47,7 @@ export function DeletedRecordRow({ record, onPress }: DeletedRecordRowProps): Re
 const styles = StyleSheet.create({
   // With large text the days wrap, which leaves the width to the record's title.
   trailing: {
-    maxWidth: 112,
+    maxWidth: 120,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

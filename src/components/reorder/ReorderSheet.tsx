@@ -120,6 +120,6 @@ const styles = StyleSheet.create({
   scroll: { marginHorizontal: -SPACING.lg },
   content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.xs },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
   indented: { marginStart: SPACING.md },
 });

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, use, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/tokens';
+import { ScreenCoverContext } from '@/contexts/ScreenCoverContext';
 import { createStylesHook } from '@/contexts/ThemeContext';
 import type { Action } from '@/hooks/useAction';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -16,16 +17,15 @@ interface ProgressOverlayProps {
 
 const APPEARANCE_DELAY_MS = 150;
 
-/**
- * Covers a screen while `action` reports progress; pass it as `Screen`'s `overlay`.
- * It is not a native modal, so a dialog or the share sheet can follow it at once.
- */
-export function ProgressOverlay({ title, action }: ProgressOverlayProps): ReactElement | null {
+function ProgressPanel({ title, action }: ProgressOverlayProps): ReactElement {
   const styles = useStyles();
-  const isRunning = action.progress !== null;
-  const isVisible = useDebouncedValue(isRunning, APPEARANCE_DELAY_MS);
-  if (!isRunning) return null;
-  if (!isVisible) return <View style={StyleSheet.absoluteFill} />;
+  const setIsScreenCovered = use(ScreenCoverContext);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+    setIsScreenCovered?.(true);
+    return () => setIsScreenCovered?.(false);
+  }, [setIsScreenCovered, title]);
 
   const percentage = Math.round((action.progress ?? 0) * 100);
   return (
@@ -51,6 +51,21 @@ export function ProgressOverlay({ title, action }: ProgressOverlayProps): ReactE
         <Button label="Cancel" variant="secondary" onPress={action.cancel} />
       </View>
     </View>
+  );
+}
+
+/**
+ * Covers a screen while `action` reports progress; pass it as `Screen`'s `overlay`.
+ * It is not a native modal, so a dialog or the share sheet can follow it at once.
+ */
+export function ProgressOverlay({ title, action }: ProgressOverlayProps): ReactElement | null {
+  const isRunning = action.progress !== null;
+  const isVisible = useDebouncedValue(isRunning, APPEARANCE_DELAY_MS);
+  if (!isRunning) return null;
+  return isVisible ? (
+    <ProgressPanel title={title} action={action} />
+  ) : (
+    <View style={StyleSheet.absoluteFill} />
   );
 }
 

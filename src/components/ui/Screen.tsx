@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING } from '@/constants/tokens';
+import { ScreenCoverContext } from '@/contexts/ScreenCoverContext';
 import { createStylesHook } from '@/contexts/ThemeContext';
 
 import { Snackbar } from './Snackbar';
@@ -35,6 +36,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const [isCovered, setIsCovered] = useState(false);
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -43,13 +45,20 @@ export function Screen({
   };
   return (
     <View style={styles.screen}>
-      <View style={[styles.fill, safeAreaStyle]}>
-        {header}
-        <View style={styles.fill}>{children}</View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {/* Android has no accessibilityViewIsModal, so covered contents are hidden from TalkBack here. */}
+      <View
+        collapsable={false}
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+        style={styles.fill}
+      >
+        <View style={[styles.fill, safeAreaStyle]}>
+          {header}
+          <View style={styles.fill}>{children}</View>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+        {bottomBar}
       </View>
-      {bottomBar}
-      {overlay}
+      <ScreenCoverContext value={setIsCovered}>{overlay}</ScreenCoverContext>
       {isFocused && <Snackbar bottomOffset={snackbarOffset ?? (footer ? FOOTER_HEIGHT : 0)} />}
     </View>
   );

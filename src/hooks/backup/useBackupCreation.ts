@@ -7,7 +7,7 @@ import type { FileDestination } from '@/services/temporaryFiles';
 import { showSnackbar } from '@/stores/snackbarStore';
 import { formatFileSize } from '@/utils/phrases';
 
-import { type Action, useAction } from './useAction';
+import { type Action, useAction } from '../useAction';
 
 export interface BackupCreation {
   action: Action;

@@ -6,7 +6,7 @@ import { inspectBackup, type InspectedBackup } from '@/services/backup/inspectBa
 import { discardBackup } from '@/services/backup/stageBackup';
 import { runSystemDialog } from '@/services/locks/autoLock';
 
-import { type Action, useAction } from './useAction';
+import { type Action, useAction } from '../useAction';
 
 export interface BackupPicker {
   action: Action;

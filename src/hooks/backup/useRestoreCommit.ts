@@ -7,10 +7,10 @@ import { replaceWithBackup } from '@/services/backup/replace';
 import type { StagedBackup } from '@/services/backup/stageBackup';
 import type { TaskControl } from '@/services/task';
 import { showSnackbar } from '@/stores/snackbarStore';
-import { formatCount, formatList } from '@/utils/phrases';
+import { formatCount, formatLibraryCount, formatList } from '@/utils/phrases';
 
-import { type Action, useAction } from './useAction';
-import { useConfirmation } from './useConfirmation';
+import { type Action, useAction } from '../useAction';
+import { useConfirmation } from '../useConfirmation';
 
 const FAILURE_MESSAGE = 'The backup couldn’t be restored. Nothing has been changed, so try again.';
 
@@ -24,7 +24,13 @@ export interface RestoreCommit {
   confirmationDialog: ReactElement | null;
 }
 
-function describeMerge({ counts, skippedLibraries }: MergeSummary): string {
+function describeMerge(
+  backup: StagedBackup,
+  { counts, addedLibraries, skippedLibraries }: MergeSummary,
+): string {
+  if (addedLibraries.length === backup.counts.libraryCount) {
+    return `${formatLibraryCount(addedLibraries.length)} will be added to this phone. Nothing else changes.`;
+  }
   const sentences = ['Entries you have deleted since this backup was made will come back.'];
   if (counts.clearedValues > 0) {
     sentences.push(`A change of field type will clear ${formatCount(counts.clearedValues, 'value')}.`);
@@ -64,7 +70,7 @@ export function useRestoreCommit(
       action.run(async (control) => {
         const request = {
           title: 'Merge this backup?',
-          message: describeMerge(preview),
+          message: describeMerge(backup, preview),
           confirmLabel: 'Merge',
         };
         if (!(await requestConfirmation(request))) return;

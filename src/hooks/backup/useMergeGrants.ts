@@ -7,7 +7,7 @@ import { type MergeSummary, previewMerge } from '@/services/backup/merge';
 import { grantMerge, type MergeGrant, type PasswordRequest } from '@/services/backup/mergePasswords';
 import { getPhaseControl } from '@/services/task';
 
-import { type Action, useAction } from './useAction';
+import { type Action, useAction } from '../useAction';
 
 const DECRYPTION_PROGRESS_SHARE = 0.8;
 
