@@ -22,6 +22,9 @@ export const SHADOWS = {
 
 export const TRANSITION_DURATION_MS = 200;
 
+/** Work that ends sooner displays no loading state, which would only flash. */
+export const APPEARANCE_DELAY_MS = 150;
+
 export const TEXT_VARIANTS = {
   display: { fontFamily: 'Fraunces_600SemiBold', fontSize: 32, lineHeight: 40 },
   headline: { fontFamily: 'Fraunces_600SemiBold', fontSize: 28, lineHeight: 35 },

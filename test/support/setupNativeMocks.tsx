@@ -9,6 +9,8 @@ jest.mock('react-native-reanimated', () => ({
   isSharedValue: (value: unknown) => typeof value === 'object' && value !== null && 'value' in value,
   useFrameCallback: () => ({ setActive: () => undefined }),
   isWorkletFunction: () => false,
+  // The packaged mock returns a new object on each render, which a ref must not.
+  useAnimatedRef: () => jest.requireActual<typeof import('react')>('react').useRef(null),
   makeMutable: (value: unknown) => ({ value, modify: () => undefined }),
 }));
 jest.mock('react-native-keyboard-controller', () =>

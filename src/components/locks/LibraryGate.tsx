@@ -8,9 +8,11 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Header } from '@/components/ui/Header';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
+import { APPEARANCE_DELAY_MS } from '@/constants/tokens';
 import { LibraryContext } from '@/contexts/LibraryContext';
 import { useServiceContext } from '@/contexts/ServicesContext';
 import { getLibraryQueryKey } from '@/hooks/queryClient';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useLockState } from '@/hooks/useLockState';
 import { getLibrary, getLibrarySchema } from '@/services/libraries';
 import { hasPassword } from '@/services/locks/lockSession';
@@ -21,7 +23,16 @@ interface LibraryGateProps {
   children: ReactNode;
 }
 
-function PendingScreen({ error, onRetry }: { error: Error | null; onRetry: () => unknown }): ReactElement {
+/** Blank at first, since a library usually loads before a header and placeholders would have rendered. */
+function PendingScreen({
+  error,
+  onRetry,
+}: {
+  error: Error | null;
+  onRetry: () => unknown;
+}): ReactElement | null {
+  const isSlow = useDebouncedValue(true, APPEARANCE_DELAY_MS, false);
+  if (!error && !isSlow) return null;
   return (
     <Screen header={<Header />}>
       {error ? (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RADII, SPACING } from '@/constants/tokens';
+import { APPEARANCE_DELAY_MS, RADII, SPACING } from '@/constants/tokens';
 import { createStylesHook } from '@/contexts/ThemeContext';
 import { useCardColumnCount } from '@/hooks/useCardColumnCount';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -13,7 +13,6 @@ interface LoadingStateProps {
   shape?: 'rows' | 'cards' | 'panel';
 }
 
-const APPEARANCE_DELAY_MS = 150;
 const CARD_ROW_COUNT = 3;
 const PLACEHOLDER_INDEXES = [0, 1, 2, 3, 4, 5];
 

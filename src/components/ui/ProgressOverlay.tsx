@@ -1,7 +1,7 @@
 import { type ReactElement, use, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING } from '@/constants/tokens';
+import { APPEARANCE_DELAY_MS, RADII, SPACING } from '@/constants/tokens';
 import { ScreenCoverContext } from '@/contexts/ScreenCoverContext';
 import { createStylesHook } from '@/contexts/ThemeContext';
 import type { Action } from '@/hooks/useAction';
@@ -14,8 +14,6 @@ interface ProgressOverlayProps {
   title: string;
   action: Action;
 }
-
-const APPEARANCE_DELAY_MS = 150;
 
 function ProgressPanel({ title, action }: ProgressOverlayProps): ReactElement {
   const styles = useStyles();
