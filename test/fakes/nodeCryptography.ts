@@ -40,5 +40,8 @@ export const nodeCryptography: Cryptography = {
 
 export const nodeBase64: Base64Codec = {
   encode: (bytes) => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString('base64'),
-  decode: (text) => new Uint8Array(Buffer.from(text, 'base64')),
+  decode(text) {
+    const buffer = Buffer.from(text, 'base64');
+    return new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.length);
+  },
 };

@@ -1,5 +1,5 @@
 import { INVALID_BACKUP_REASONS, InvalidBackupError } from './format';
-import { findCharacter, findJsonValueEnd } from './jsonValueEnd';
+import { findCharacter, findJsonValueEnd, QUOTE_OR_BRACKET } from './jsonValueEnd';
 
 /** Characters in one array element: room for 50 values of the maximum length, or a photo of 35 MB. */
 export const MAX_ELEMENT_LENGTH = 48_000_000;
@@ -110,8 +110,12 @@ export function createJsonSplitter(): JsonSplitter {
   return {
     split(bytes) {
       const isEnd = bytes.length === 0;
-      text += rejectOnError(ENCODING_REASON, () => decoder.decode(bytes, { stream: !isEnd }));
-      const parts = isEnd || text.length > nextScanLength ? consumeText() : [];
+      const newText = rejectOnError(ENCODING_REASON, () => decoder.decode(bytes, { stream: !isEnd }));
+      text += newText;
+      // A photo spans many reads. Each scan copies the pending text, so none runs until the value can have ended.
+      const isInsideValue = nextScanLength > 0 && findCharacter(newText, QUOTE_OR_BRACKET, 0) === -1;
+      const parts =
+        isEnd || text.length > (isInsideValue ? MAX_ELEMENT_LENGTH : nextScanLength) ? consumeText() : [];
       if (isEnd && state === 'start') throw new InvalidBackupError('It is empty.');
       if (isEnd && state !== 'end') {
         throw new InvalidBackupError('It ends too early. It may not have been copied completely.');

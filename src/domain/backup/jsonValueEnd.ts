@@ -4,7 +4,7 @@ const MAX_NESTING_DEPTH = 32;
 /** Characters outside strings in one value. It bounds the number of objects that `JSON.parse` allocates. */
 const MAX_STRUCTURE_LENGTH = 1_000_000;
 
-const QUOTE_OR_BRACKET = /["[\]{}]/g;
+export const QUOTE_OR_BRACKET = /["[\]{}]/g;
 const LITERAL_TERMINATOR = /[\s,\]}]/g;
 
 /** Returns the index of the first match of a one-character global pattern from `start`, or -1. */

@@ -8,9 +8,10 @@ import { getTimestamp, type ServiceContext } from '../context';
 import { hasPassword } from '../locks/lockSession';
 import { createProgressCounter, reportProgress, type TaskControl } from '../task';
 import { createTemporaryPath, deleteTemporaryFile } from '../temporaryFiles';
+import { encodeBase64Pieces } from './base64Pieces';
 import { exportEncryptedLibrary } from './encryptedExport';
 import { createJsonWriter, type JsonWriter } from './jsonWriter';
-import { type BackupExport, exportAttachment, exportRecords, FILE_PROGRESS_WEIGHT } from './libraryExport';
+import { type BackupExport, exportRecords, FILE_PROGRESS_WEIGHT, readPhotoBytes } from './libraryExport';
 
 export interface CreatedBackup {
   path: FilePath;
@@ -47,7 +48,12 @@ async function writeArrays(backupExport: BackupExport, writer: JsonWriter): Prom
 
   writer.startArray('attachments');
   for (const attachment of attachmentLists.flat()) {
-    await writer.appendElements([await exportAttachment(backupExport, attachment)]);
+    const bytes = await readPhotoBytes(backupExport, attachment);
+    await writer.appendElementWithText(
+      attachment,
+      'data',
+      encodeBase64Pieces(backupExport.context.platform.base64, bytes),
+    );
   }
 
   writer.startArray('encryptedChunks');

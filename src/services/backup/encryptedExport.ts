@@ -8,7 +8,7 @@ import type { LibraryRecord } from '@/types/record';
 
 import { getPhotoPath } from '../photoFiles';
 import { computeSha256, createChunkCipher } from './chunkCipher';
-import { type BackupExport, exportAttachment, exportRecords, FILE_PROGRESS_WEIGHT } from './libraryExport';
+import { type BackupExport, exportRecords, FILE_PROGRESS_WEIGHT, readPhotoBytes } from './libraryExport';
 
 /** A chunk of several records is split above this size, so that long values cannot exceed the reader's limit. */
 const MAX_RECORD_CHUNK_BYTE_COUNT = 2_000_000;
@@ -80,7 +80,8 @@ async function encryptContents(
     for (const plaintext of encodeRecordPlaintexts(records)) await advanceChunk(plaintext);
   });
   for (const attachment of attachments) {
-    await advanceChunk(encodePlaintext({ attachments: [await exportAttachment(backupExport, attachment)] }));
+    const data = backupExport.context.platform.base64.encode(await readPhotoBytes(backupExport, attachment));
+    await advanceChunk(encodePlaintext({ attachments: [{ ...attachment, data }] }));
   }
   await advanceChunk(null);
 }

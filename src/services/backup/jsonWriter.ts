@@ -7,6 +7,8 @@ export interface JsonWriter {
   /** Ends the previous array, and starts the array `key`. */
   startArray(key: string): void;
   appendElements(elements: readonly object[]): Promise<void>;
+  /** Appends `element` with one more member: a string that needs no escapes, written piece by piece. */
+  appendElementWithText(element: object, key: string, textPieces: Iterable<string>): Promise<void>;
   /** Ends the last array and the object, and returns the number of bytes written. */
   finish(): Promise<number>;
 }
@@ -25,6 +27,11 @@ export function createJsonWriter(file: FileWriter, leadingMembers: object): Json
     byteCount += bytes.length;
   }
 
+  function startElement(text: string): void {
+    bufferedText += elementSeparator + text;
+    elementSeparator = ',\n';
+  }
+
   return {
     startArray(key) {
       bufferedText += `${arrayEnd},\n${JSON.stringify(key)}:[`;
@@ -34,10 +41,18 @@ export function createJsonWriter(file: FileWriter, leadingMembers: object): Json
 
     async appendElements(elements) {
       for (const element of elements) {
-        bufferedText += elementSeparator + JSON.stringify(element);
-        elementSeparator = ',\n';
+        startElement(JSON.stringify(element));
         if (bufferedText.length >= FLUSH_LENGTH) await flushBuffer();
       }
+    },
+
+    async appendElementWithText(element, key, textPieces) {
+      startElement(`${JSON.stringify(element).slice(0, -1)},${JSON.stringify(key)}:"`);
+      for (const piece of textPieces) {
+        bufferedText += piece;
+        await flushBuffer();
+      }
+      bufferedText += '"}';
     },
 
     async finish() {

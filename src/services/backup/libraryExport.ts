@@ -1,8 +1,8 @@
 import { isImageField } from '@/domain/fieldTypes';
 import { listAttachmentIds, setValue, toStringList } from '@/domain/fieldValues';
+import type { Bytes } from '@/platform/fileSystem';
 import type { StoredLibrary } from '@/repositories/sql';
 import type { Tables } from '@/repositories/tables';
-import type { BackupAttachment } from '@/types/backup';
 import type { Field } from '@/types/field';
 import type { Attachment, LibraryRecord } from '@/types/record';
 
@@ -80,11 +80,10 @@ export async function exportRecords(
   return libraryAttachments;
 }
 
-export async function exportAttachment(
+export async function readPhotoBytes(
   { context, addProgress }: BackupExport,
   attachment: Attachment,
-): Promise<BackupAttachment> {
-  const { base64, files } = context.platform;
+): Promise<Bytes> {
   await addProgress(FILE_PROGRESS_WEIGHT);
-  return { ...attachment, data: base64.encode(await files.read(getPhotoPath(context, attachment.fileName))) };
+  return context.platform.files.read(getPhotoPath(context, attachment.fileName));
 }

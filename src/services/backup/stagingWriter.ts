@@ -1,7 +1,6 @@
 import { parseAttachment, parseChunk, parseField, parseLibrary, parseRecord } from '@/domain/backup/entities';
 import { INVALID_BACKUP_REASONS, InvalidBackupError } from '@/domain/backup/format';
 import type { JsonPart } from '@/domain/backup/jsonSplitter';
-import type { Base64Codec } from '@/platform/cryptography';
 import type { Bytes } from '@/platform/fileSystem';
 import type { StagedRows } from '@/repositories/stagingTable';
 import type { Tables } from '@/repositories/tables';
@@ -11,6 +10,7 @@ import type { Library } from '@/types/library';
 import { runWrite } from '../access';
 import { generateId, type ServiceContext } from '../context';
 import { deletePhotoFiles, generatePhotoFileName, getPhotoPath } from '../photoFiles';
+import { decodeBase64 } from './base64Pieces';
 import { computeSha256 } from './chunkCipher';
 
 /** Characters of JSON in all libraries and fields, which stay in memory: room for over 100,000 fields. */
@@ -27,16 +27,6 @@ interface StagedContents {
 export interface StagingWriter extends StagedContents {
   /** Checks the shape of each array element, and stores it. Photos and chunks become files with new names. */
   stageParts(parts: readonly JsonPart[]): Promise<void>;
-}
-
-function decodeBase64(base64: Base64Codec, text: string): Bytes | null {
-  try {
-    const bytes = base64.decode(text);
-    // Encoding again is native, and much faster than a regular expression over a photo.
-    return base64.encode(bytes) === text ? bytes : null;
-  } catch {
-    return null;
-  }
 }
 
 function createStagingWriter(
