@@ -56,7 +56,7 @@ const DIARY: SeedRow[] = [
   ['Rain all day', getPastDay(24), 'Sad', [5]],
 ];
 
-const TODO: SeedRow[] = [
+const TASKS: SeedRow[] = [
   ['Renew the passport', false, getPastDay(-12), 'High', 'Two photos and the old passport.'],
   ['Book the dentist', false, getPastDay(-3), 'Medium'],
   ['Return library books', true, getPastDay(1), 'Low'],
@@ -121,7 +121,7 @@ export async function seedDemoLibraries(context: ServiceContext): Promise<void> 
   await seedLibrary(context, getTemplateDefinition('weightLog'), WEIGHT_LOG);
   const passwordsId = await seedLibrary(context, getTemplateDefinition('passwords'), PASSWORDS);
   await seedLibrary(context, getTemplateDefinition('diary'), DIARY);
-  await seedLibrary(context, getTemplateDefinition('todo'), TODO);
+  await seedLibrary(context, getTemplateDefinition('todo'), TASKS);
   const cardsId = await seedLibrary(context, getTemplateDefinition('cards'), CARDS);
   await seedLibrary(context, HIKES_DEFINITION, HIKES);
   await Promise.all(

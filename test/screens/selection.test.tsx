@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  doubleTapControl,
   longPressControl,
   pressControl,
   selectOption,
@@ -25,6 +26,27 @@ test('Undo restores the deleted selection', async () => {
   await pressControl('Undo');
 
   expect(getVisibleLetters()).toBe('EDCBA');
+});
+
+test('a double tap on Delete commits once', async () => {
+  const { platform } = await openRestaurants();
+  await selectNewestTwo();
+  const statements: string[] = [];
+  platform.faults.intercept(({ description }) => void statements.push(description));
+
+  await doubleTapControl('Delete');
+  await doubleTapControl('Delete');
+
+  expect(statements.filter((sql) => sql === 'COMMIT')).toHaveLength(1);
+});
+
+test('Set a field applies nothing until a field or a value is chosen', async () => {
+  await openRestaurants();
+  await selectNewestTwo();
+
+  await pressControl('Set a field');
+
+  expect(screen.getByRole('button', { name: 'Set in 2 entries' })).toBeDisabled();
 });
 
 test('Duplicate copies the selection', async () => {
