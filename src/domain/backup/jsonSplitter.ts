@@ -94,7 +94,7 @@ export function createJsonSplitter(): JsonSplitter {
     return end;
   }
 
-  function consumeText(): JsonPart[] {
+  function consumeText(newText: string): JsonPart[] {
     const parts: JsonPart[] = [];
     let start = findCharacter(text, NON_WHITESPACE, 0);
     while (start !== -1) {
@@ -102,7 +102,10 @@ export function createJsonSplitter(): JsonSplitter {
       if (end === -1) break;
       start = findCharacter(text, NON_WHITESPACE, end);
     }
-    text = start === -1 ? '' : text.slice(start);
+    const remainingLength = start === -1 ? 0 : text.length - start;
+    // A slice keeps its source in memory, so it is taken from the latest read where possible, not from a whole photo.
+    const source = remainingLength <= newText.length ? newText : text;
+    text = source.slice(source.length - remainingLength);
     nextScanLength = Math.min(text.length * 2, MAX_ELEMENT_LENGTH);
     return parts;
   }
@@ -115,7 +118,9 @@ export function createJsonSplitter(): JsonSplitter {
       // A photo spans many reads. Each scan copies the pending text, so none runs until the value can have ended.
       const isInsideValue = nextScanLength > 0 && findCharacter(newText, QUOTE_OR_BRACKET, 0) === -1;
       const parts =
-        isEnd || text.length > (isInsideValue ? MAX_ELEMENT_LENGTH : nextScanLength) ? consumeText() : [];
+        isEnd || text.length > (isInsideValue ? MAX_ELEMENT_LENGTH : nextScanLength)
+          ? consumeText(newText)
+          : [];
       if (isEnd && state === 'start') throw new InvalidBackupError('It is empty.');
       if (isEnd && state !== 'end') {
         throw new InvalidBackupError('It ends too early. It may not have been copied completely.');
