@@ -42,7 +42,11 @@ function createLayout(rows: Row[]) {
 
 describe('series', () => {
   test('omits a row without a date or a value, and keeps zero', () => {
-    const series = createSeries([[null, 1], [TODAY, null], [TODAY, 0]]);
+    const series = createSeries([
+      [null, 1],
+      [TODAY, null],
+      [TODAY, 0],
+    ]);
 
     expect([...series.recordKeys]).toEqual([2]);
   });
@@ -51,7 +55,9 @@ describe('series', () => {
     fc.assert(
       fc.property(fc.array(fc.nat(20)), (dayCounts) => {
         const rows = dayCounts.map((dayCount, index): Row => [getPastDay(dayCount), index]);
-        const expectedValues = [...dayCounts.keys()].sort((first, second) => dayCounts[second]! - dayCounts[first]!);
+        const expectedValues = [...dayCounts.keys()].sort(
+          (first, second) => dayCounts[second]! - dayCounts[first]!,
+        );
         expect([...createSeries(rows).values]).toEqual(expectedValues);
       }),
       getPropertyOptions(100),
@@ -59,14 +65,21 @@ describe('series', () => {
   });
 
   test('orders date-times by instant, not by wall clock', () => {
-    const series = createSeries([['2025-03-30T20:00:00+00:00', 1], ['2025-03-31T00:30:00+09:00', 2]]);
+    const series = createSeries([
+      ['2025-03-30T20:00:00+00:00', 1],
+      ['2025-03-31T00:30:00+09:00', 2],
+    ]);
 
     expect([...series.values]).toEqual([2, 1]);
   });
 });
 
 describe('ranges', () => {
-  test.each([['d30', 30], ['d90', 90], ['y1', 365]] as const)('%s spans %i days including today', (range, dayCount) => {
+  test.each([
+    ['d30', 30],
+    ['d90', 90],
+    ['y1', 365],
+  ] as const)('%s spans %i days including today', (range, dayCount) => {
     const model = createModel(createRows([dayCount, 1], [dayCount - 1, 2], [0, 3]), range);
 
     expect([...model!.series.values]).toEqual([2, 3]);
@@ -102,7 +115,12 @@ describe('trend', () => {
     expect(model!.trendValues![0]).toBe(15);
   });
 
-  test.each([['d90', 20, 7], ['y1', 20, 30], ['all', 89, 7], ['all', 90, 30]] as const)(
+  test.each([
+    ['d90', 20, 7],
+    ['y1', 20, 30],
+    ['all', 89, 7],
+    ['all', 90, 30],
+  ] as const)(
     'range %s with a point %i days old has a %i-day window',
     (range, dayCount, expectedWindowDays) => {
       expect(createModel(createRows([dayCount, 1], [0, 2]), range)?.trendWindowDays).toBe(expectedWindowDays);
@@ -118,7 +136,9 @@ describe('downsampling', () => {
     values[41_234] = 9;
     values[41_235] = -9;
 
-    expect(selectDrawnIndexes(times, values, 300)).toEqual(expect.arrayContaining([0, 41_234, 41_235, 99_999]));
+    expect(selectDrawnIndexes(times, values, 300)).toEqual(
+      expect.arrayContaining([0, 41_234, 41_235, 99_999]),
+    );
   });
 
   test('keeps at most four points for each column', () => {

@@ -5,7 +5,13 @@ import { computeStatistics, subtractDecimals } from '@/domain/statistics';
 import { getPropertyOptions } from '../support/propertyOptions';
 
 test('reports the count, sum, average and extremes', () => {
-  expect(computeStatistics([4, -1, 0, 7])).toEqual({ count: 4, sum: 10, average: 2.5, minimum: -1, maximum: 7 });
+  expect(computeStatistics([4, -1, 0, 7])).toEqual({
+    count: 4,
+    sum: 10,
+    average: 2.5,
+    minimum: -1,
+    maximum: 7,
+  });
 });
 
 test('an empty list has no statistics', () => {

@@ -40,7 +40,13 @@ test('a range limits the figures', async () => {
 
   await pressControl('90 days');
 
-  for (const label of ['Latest: 73.6', 'Down 3.1 in 90 days', 'Average: 75.15', 'Highest: 76.7', 'Entries: 2']) {
+  for (const label of [
+    'Latest: 73.6',
+    'Down 3.1 in 90 days',
+    'Average: 75.15',
+    'Highest: 76.7',
+    'Entries: 2',
+  ]) {
     expect(screen.getByLabelText(label)).toBeVisible();
   }
 });

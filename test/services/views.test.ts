@@ -43,7 +43,12 @@ test('the records of a day are limited by the search', async () => {
     { Name: 'Train', Paid: '2025-03-02T08:00:00+00:00' },
   ]);
 
-  const keys = await listRecordKeysOnDay(context, libraryId, { ...DEFAULT_QUERY, searchText: 'train' }, '2025-03-01');
+  const keys = await listRecordKeysOnDay(
+    context,
+    libraryId,
+    { ...DEFAULT_QUERY, searchText: 'train' },
+    '2025-03-01',
+  );
 
   expect(keys).toHaveLength(1);
 });
@@ -68,7 +73,11 @@ test('the summary averages only the records that have a value', async () => {
 });
 
 test('the summary counts every option of a multi-choice field, the most frequent first', async () => {
-  const { context, libraryId } = await createExpenses([{ Tags: ['Food', 'Work'] }, { Tags: ['Work'] }, { Amount: 1 }]);
+  const { context, libraryId } = await createExpenses([
+    { Tags: ['Food', 'Work'] },
+    { Tags: ['Work'] },
+    { Amount: 1 },
+  ]);
 
   const { fieldSummaries } = await summarizeRecords(context, libraryId, ALL_RECORDS);
 

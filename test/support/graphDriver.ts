@@ -4,7 +4,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 /** Returns the centres of the graph's dots, in drawing order. */
 export function listGraphPoints() {
-  return screen.queryAllByTestId('graph-point').map(({ props }) => ({ x: Number(props.cx), y: Number(props.cy) }));
+  return screen
+    .queryAllByTestId('graph-point')
+    .map(({ props }) => ({ x: Number(props.cx), y: Number(props.cy) }));
 }
 
 export function tapGraph(position: { x: number; y: number }) {

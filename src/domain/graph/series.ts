@@ -40,7 +40,11 @@ export function parseRowTimes({ dates, values }: SeriesColumns): Float64Array {
 }
 
 /** Orders the rows that have a time. Rows with equal times stay in their input order. */
-export function buildSeries(columns: SeriesColumns, rowTimes: Float64Array, hasTimeOfDay: boolean): GraphSeries {
+export function buildSeries(
+  columns: SeriesColumns,
+  rowTimes: Float64Array,
+  hasTimeOfDay: boolean,
+): GraphSeries {
   // A typed array sorts natively, with NaN last, which avoids about 17 comparator calls for each of 100,000 rows.
   const sortedTimes = rowTimes.slice().sort();
   const pointCount = sortedTimes.findLastIndex((time) => !Number.isNaN(time)) + 1;
