@@ -1,13 +1,11 @@
-import dayjs from 'dayjs';
-
 import type { Field } from '@/types/field';
 import type { FieldValue, RecordKey } from '@/types/record';
 import type { SortDirection } from '@/types/viewState';
 import { forEachInSlices } from '@/utils/collections';
 import { formatCount } from '@/utils/phrases';
 
+import { formatCalendarMonth, getMonthOfDay } from './calendar';
 import { isChoiceField, isDateField } from './fieldTypes';
-import { toLocalDate } from './values/dates';
 
 const MONTH_LENGTH = 'YYYY-MM'.length;
 
@@ -29,7 +27,7 @@ function listGroupValues(field: Field, value: FieldValue | null): GroupValue[] {
 function formatGroupTitle(field: Field, groupValue: GroupValue): string {
   if (typeof groupValue === 'boolean') return `${field.label}: ${groupValue ? 'Yes' : 'No'}`;
   if (typeof groupValue === 'number') return formatCount(groupValue, 'star');
-  return isDateField(field) ? dayjs(toLocalDate(`${groupValue}-01`)).format('MMMM YYYY') : groupValue;
+  return isDateField(field) ? formatCalendarMonth(getMonthOfDay(`${groupValue}-01`)) : groupValue;
 }
 
 /**
