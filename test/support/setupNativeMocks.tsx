@@ -32,4 +32,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// Without layout, a sortable grid never reports that it has positioned its rows.
+jest.mock('react-native-sortables', () => ({
+  __esModule: true,
+  ...jest.requireActual<object>('react-native-sortables'),
+  useCommonValuesContext: () => ({ usesAbsoluteLayout: { get: () => true } }),
+}));
+
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual<object>('../fakes/FakeModal'));

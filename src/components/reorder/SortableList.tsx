@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
-import Sortable, { type SortableGridProps } from 'react-native-sortables';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Sortable, { type SortableGridProps, useCommonValuesContext } from 'react-native-sortables';
 
 import { Icon } from '@/components/ui/Icon';
 import { SIZES, SPACING } from '@/constants/tokens';
@@ -24,9 +25,24 @@ export function DragHandle(): ReactElement {
   );
 }
 
+/** The grid discards a drag that starts before it has positioned its rows, so a row is inert until then. */
+function SortableRow({ children }: { children: ReactNode }): ReactElement {
+  const { usesAbsoluteLayout } = useCommonValuesContext();
+  const style = useAnimatedStyle(() => ({ pointerEvents: usesAbsoluteLayout.get() ? 'auto' : 'none' }));
+  return <Animated.View style={style}>{children}</Animated.View>;
+}
+
 /** A column of rows that are reordered by dragging their `DragHandle`. */
-export function SortableList<Item>({ onMove, ...gridProps }: SortableListProps<Item>): ReactElement {
+export function SortableList<Item>({
+  onMove,
+  renderItem,
+  ...gridProps
+}: SortableListProps<Item>): ReactElement {
   const { haptics } = usePlatform();
+  const renderRow = useCallback<typeof renderItem>(
+    (row) => <SortableRow>{renderItem(row)}</SortableRow>,
+    [renderItem],
+  );
   return (
     <Sortable.Grid
       customHandle
@@ -43,6 +59,7 @@ export function SortableList<Item>({ onMove, ...gridProps }: SortableListProps<I
       onDragStart={() => haptics.playSelection()}
       onOrderChange={() => haptics.playSelection()}
       onDragEnd={({ fromIndex, toIndex }) => onMove(fromIndex, toIndex)}
+      renderItem={renderRow}
       {...gridProps}
     />
   );
