@@ -10,6 +10,7 @@ export interface FileReader {
 }
 
 export interface FileWriter {
+  /** The caller may overwrite `bytes` once the promise has settled. */
   write(bytes: Bytes): Promise<void>;
   close(): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import type { FileWriter } from '@/platform/fileSystem';
 
 const FLUSH_LENGTH = 64 * 1024;
+const OUTPUT_BYTE_COUNT = 256 * 1024;
 
 /** Streams a JSON object whose last members are arrays, with one element on each line. */
 export interface JsonWriter {
@@ -15,16 +16,20 @@ export interface JsonWriter {
 
 export function createJsonWriter(file: FileWriter, leadingMembers: object): JsonWriter {
   const encoder = new TextEncoder();
+  // One array serves every write: the collector frees a discarded array's memory late.
+  const outputBytes = new Uint8Array(OUTPUT_BYTE_COUNT);
   let bufferedText = JSON.stringify(leadingMembers).slice(0, -1);
   let arrayEnd = '';
   let elementSeparator = '';
   let byteCount = 0;
 
   async function flushBuffer(): Promise<void> {
-    const bytes = encoder.encode(bufferedText);
-    bufferedText = '';
-    await file.write(bytes);
-    byteCount += bytes.length;
+    while (bufferedText !== '') {
+      const { read, written } = encoder.encodeInto(bufferedText, outputBytes);
+      bufferedText = bufferedText.slice(read);
+      await file.write(outputBytes.subarray(0, written));
+      byteCount += written;
+    }
   }
 
   function startElement(text: string): void {
