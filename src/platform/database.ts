@@ -1,3 +1,9 @@
+/**
+ * The size of an encrypted page in bytes. Twice SQLCipher's default speeds up scans and wastes less space on wide
+ * records. A database opens only with the size that it was created with.
+ */
+export const CIPHER_PAGE_SIZE = 8192;
+
 export type SqlParameter = string | number | null;
 
 export interface SqlConnection {

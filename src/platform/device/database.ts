@@ -6,7 +6,7 @@ import {
   type SQLiteDatabase,
 } from 'expo-sqlite';
 
-import type { DatabaseDriver } from '../database';
+import { CIPHER_PAGE_SIZE, type DatabaseDriver } from '../database';
 import { createSqlConnection } from './sqlConnection';
 
 // SQLCipher would accept any other text as a passphrase.
@@ -19,7 +19,8 @@ function hasDatabaseFile(databaseName: string): boolean {
 
 async function applyKey(database: SQLiteDatabase, keyHex: string): Promise<void> {
   await database.execAsync(`PRAGMA key = "x'${keyHex}'"`);
-  // Plain SQLite, as in Expo Go, ignores both pragmas and would write plaintext.
+  await database.execAsync(`PRAGMA cipher_page_size = ${CIPHER_PAGE_SIZE}`);
+  // Plain SQLite, as in Expo Go, ignores these pragmas and would write plaintext.
   if ((await database.getFirstAsync('PRAGMA cipher_version')) === null) {
     throw new Error('SQLCipher is missing from this build: PRAGMA cipher_version returned no row');
   }

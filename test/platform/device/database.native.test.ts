@@ -45,6 +45,14 @@ test('applies the raw key as the first statement', async () => {
   expect(statements[0]).toBe(`PRAGMA key = "x'${KEY_HEX}'"`);
 });
 
+test('sets the page size of stored databases directly after the key', async () => {
+  const { statements } = mockNativeDatabase({ hasSqlCipher: true });
+
+  await databaseDriver.open(DATABASE_NAME, KEY_HEX);
+
+  expect(statements[1]).toBe('PRAGMA cipher_page_size = 8192');
+});
+
 test('opens a connection that no other caller shares', async () => {
   mockNativeDatabase({ hasSqlCipher: true });
 
