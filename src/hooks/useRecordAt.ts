@@ -2,12 +2,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { use } from 'react';
 
 import { PreloadedRecordsContext } from '@/contexts/PreloadedRecordsContext';
-import { getRecordsByKeys } from '@/services/recordQueries';
+import { getRecordsByKeys, RECORD_PAGE_SIZE } from '@/services/recordQueries';
 import type { DisplayRecord, RecordKey } from '@/types/record';
 
 import { useLibraryQuery } from './useServiceQuery';
-
-export const RECORD_PAGE_SIZE = 30;
 
 export interface RecordSlot extends Pick<UseQueryResult, 'isError' | 'refetch'> {
   /** Undefined while its page loads. */

@@ -8,12 +8,14 @@ export const MIN_INDEXED_RECORD_COUNT = 2000;
 const INDEX_ROLES = ['sort', 'day'] as const;
 
 /** A library has at most one index for each role: its sort order, and the day of its calendar field. */
-export interface FieldIndex {
+interface FieldIndex {
   libraryKey: number;
   role: (typeof INDEX_ROLES)[number];
   /** The indexed expressions, which cannot contain parameters. */
   columns: string;
 }
+
+type IndexStatus = 'current' | 'missing' | 'unnecessary';
 
 /** Returns the name of a usable index, or null when the query must scan the library instead. */
 export type IndexProvider = (index: FieldIndex) => Promise<string | null>;
@@ -27,32 +29,43 @@ export function getIndexCondition(libraryKey: number): string {
   return `library_key = ${libraryKey} AND deleted_at IS NULL`;
 }
 
-/**
- * Creates or replaces the index of a large library on first use. Call it only outside a transaction: it ignores
- * a failed CREATE INDEX, which on a full disk would have rolled the transaction back.
- */
-export async function ensureFieldIndex(
-  connection: SqlConnection,
-  { libraryKey, role, columns }: FieldIndex,
-): Promise<string | null> {
-  const name = getIndexName(libraryKey, role);
-  const definition = `CREATE INDEX ${name} ON records (${columns}) WHERE ${getIndexCondition(libraryKey)}`;
-  const [firstKey, lastKey] = getRecordKeyRange(libraryKey);
-  const [row] = await connection.query<{ status: 'current' | 'missing' | 'unnecessary' }>(
+function getIndexDefinition({ libraryKey, role, columns }: FieldIndex): string {
+  return `CREATE INDEX ${getIndexName(libraryKey, role)} ON records (${columns}) WHERE ${getIndexCondition(libraryKey)}`;
+}
+
+async function getIndexStatus(connection: SqlConnection, index: FieldIndex): Promise<IndexStatus> {
+  const [firstKey, lastKey] = getRecordKeyRange(index.libraryKey);
+  const [row] = await connection.query<{ status: IndexStatus }>(
     `SELECT CASE
        WHEN EXISTS (SELECT 1 FROM sqlite_schema WHERE sql = ?) THEN 'current'
        WHEN EXISTS (SELECT 1 FROM records WHERE key BETWEEN ? AND ?) THEN 'missing'
        ELSE 'unnecessary'
      END AS status`,
-    [definition, firstKey + MIN_INDEXED_RECORD_COUNT, lastKey],
+    [getIndexDefinition(index), firstKey + MIN_INDEXED_RECORD_COUNT, lastKey],
   );
-  if (row?.status !== 'missing') return row?.status === 'current' ? name : null;
-  try {
-    await connection.execute(`DROP INDEX IF EXISTS ${name}; ${definition}`);
-    return name;
-  } catch {
-    return null;
-  }
+  return row?.status ?? 'unnecessary';
+}
+
+async function replaceIndex(connection: SqlConnection, index: FieldIndex): Promise<void> {
+  // An earlier operation in the queue may have created the index, or deleted its library.
+  if ((await getIndexStatus(connection, index)) !== 'missing') return;
+  const name = getIndexName(index.libraryKey, index.role);
+  await connection.execute(`DROP INDEX IF EXISTS ${name}; ${getIndexDefinition(index)}`);
+}
+
+/**
+ * The first query that needs an index scans, and the index is built after it: the result does not wait, and a
+ * build that fails on a full disk rolls back no transaction. The next query then tries again.
+ */
+export function createIndexProvider(
+  connection: SqlConnection,
+  enqueueOperation: (operation: () => Promise<void>) => Promise<void>,
+): IndexProvider {
+  return async (index) => {
+    const status = await getIndexStatus(connection, index);
+    if (status === 'missing') enqueueOperation(() => replaceIndex(connection, index)).catch(() => undefined);
+    return status === 'current' ? getIndexName(index.libraryKey, index.role) : null;
+  };
 }
 
 export function dropFieldIndexes(connection: SqlConnection, libraryKey: number): Promise<void> {

@@ -1,7 +1,7 @@
 import type { SqlConnection } from '@/platform/database';
 import { systemClock } from '@/platform/systemClock';
 
-import { ensureFieldIndex } from './fieldIndexes';
+import { createIndexProvider } from './fieldIndexes';
 import type { LibraryRepository } from './LibraryRepository';
 import { migrateDatabase } from './migrations';
 import { createTables } from './tables';
@@ -27,9 +27,6 @@ export async function openLibraryRepository(
     throw error;
   }
 
-  const readTables = createTables(connection, clock, (index) => ensureFieldIndex(connection, index));
-  // A query inside a transaction scans, since ensureFieldIndex must not run there.
-  const writeTables = createTables(connection, clock, () => Promise.resolve(null));
   let queueTail: Promise<unknown> = Promise.resolve();
 
   function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
@@ -39,9 +36,10 @@ export async function openLibraryRepository(
     return result;
   }
 
+  const tables = createTables(connection, clock, createIndexProvider(connection, enqueueOperation));
   return {
-    read: (operation) => enqueueOperation(() => operation(readTables)),
-    write: (operation) => enqueueOperation(() => runTransaction(connection, () => operation(writeTables))),
+    read: (operation) => enqueueOperation(() => operation(tables)),
+    write: (operation) => enqueueOperation(() => runTransaction(connection, () => operation(tables))),
     close: () => enqueueOperation(() => connection.close()),
   };
 }

@@ -8,6 +8,9 @@ import { readLibrary } from './access';
 import type { ServiceContext } from './context';
 import { getPhotoPath } from './photoFiles';
 
+/** The number of records that a list loads at a time. */
+export const RECORD_PAGE_SIZE = 30;
+
 export async function addPhotoUris(
   context: ServiceContext,
   tables: Tables,
@@ -62,21 +65,26 @@ export function isRecordMatching(
 }
 
 /** Returns the records that exist, in the order of `keys`. */
+export async function loadDisplayRecords(
+  context: ServiceContext,
+  tables: Tables,
+  storedLibrary: StoredLibrary,
+  keys: readonly RecordKey[],
+): Promise<DisplayRecord[]> {
+  const records = await tables.records.getByKeys(storedLibrary, keys);
+  const recordsByKey = new Map(records.map((record) => [record.key, record]));
+  const orderedRecords = keys.flatMap((key) => recordsByKey.get(key) ?? []);
+  return addPhotoUris(context, tables, storedLibrary, orderedRecords);
+}
+
 export function getRecordsByKeys(
   context: ServiceContext,
   libraryId: string,
   keys: readonly RecordKey[],
 ): Promise<DisplayRecord[]> {
-  return readLibrary(context, libraryId, async (tables, storedLibrary) => {
-    const records = await tables.records.getByKeys(storedLibrary, keys);
-    const recordsByKey = new Map(records.map((record) => [record.key, record]));
-    return addPhotoUris(
-      context,
-      tables,
-      storedLibrary,
-      keys.flatMap((key) => recordsByKey.get(key) ?? []),
-    );
-  });
+  return readLibrary(context, libraryId, (tables, storedLibrary) =>
+    loadDisplayRecords(context, tables, storedLibrary, keys),
+  );
 }
 
 /** Returns null for a record that does not exist or is deleted. */

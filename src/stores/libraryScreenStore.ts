@@ -15,8 +15,12 @@ const INITIAL_STATE: LibraryScreenState = { searchText: '', activeView: null, se
 
 const useLibraryScreenStore = create<Record<string, LibraryScreenState>>(() => ({}));
 
-export function useLibraryScreenState(libraryId: string): LibraryScreenState {
-  return useLibraryScreenStore((states) => states[libraryId] ?? INITIAL_STATE);
+/** The caller renders again only when the selected value changes. */
+export function useLibraryScreenState<Value>(
+  libraryId: string,
+  selectValue: (state: LibraryScreenState) => Value,
+): Value {
+  return useLibraryScreenStore((states) => selectValue(states[libraryId] ?? INITIAL_STATE));
 }
 
 export function getLibraryScreenState(libraryId: string): LibraryScreenState {

@@ -52,7 +52,12 @@ function buildSortQuery(field: Field, sortDir: SortDirection = 'asc'): RecordQue
   return { ...ALL_RECORDS, sortFieldId: field.id, sortDir };
 }
 
-function listFieldIndexes(context: TestContext) {
+function waitForQueuedOperations(context: TestContext) {
+  return context.repository.read(() => Promise.resolve());
+}
+
+async function listFieldIndexes(context: TestContext) {
+  await waitForQueuedOperations(context);
   const [{ database }] = context.platform.database.databases.values();
   return database
     .all(`SELECT name FROM sqlite_schema WHERE name GLOB 'records_by_*_*' ORDER BY name`)
@@ -78,6 +83,8 @@ test('sorts an indexed library like the reference query, for every field type an
 
   for (const field of library.fields) {
     for (const query of [buildSortQuery(field, 'asc'), buildSortQuery(field, 'desc')]) {
+      // The first query builds the index.
+      await listRecordKeys(context, library.id, query);
       const actualRecords = await listRecords(context, library.id, query);
       const expectedRecords = runReferenceQuery(library.fields, records, query, 'en-GB');
       expect(actualRecords.map(({ id }) => id)).toEqual(expectedRecords.map(({ id }) => id));
@@ -90,7 +97,7 @@ test('creates no index for a small library', async () => {
 
   await countByDay();
 
-  expect(listFieldIndexes(context)).toEqual([]);
+  expect(await listFieldIndexes(context)).toEqual([]);
 });
 
 test('creates an index only on first use', async () => {
@@ -104,12 +111,31 @@ test('creates an index only on first use', async () => {
   expect(statements.filter((sql) => sql.includes('CREATE INDEX'))).toHaveLength(1);
 });
 
+test('returns the first result before its index is built', async () => {
+  const { context, countByDay } = await createDatedLibrary();
+  const statements: string[] = [];
+  context.platform.faults.intercept(({ description }) => void statements.push(description));
+
+  await countByDay();
+  await waitForQueuedOperations(context);
+
+  expect(statements.at(-1)).toContain('CREATE INDEX');
+});
+
+test('builds no index for a library that is deleted before the build starts', async () => {
+  const { context, library, countByDay } = await createDatedLibrary();
+
+  await Promise.all([countByDay(), deleteLibrary(context, library.id)]);
+
+  expect(await listFieldIndexes(context)).toEqual([]);
+});
+
 test('keeps one sort index when the sort field changes', async () => {
   const { context, library } = await createDatedLibrary();
 
   for (const field of library.fields) await listRecordKeys(context, library.id, buildSortQuery(field));
 
-  expect(listFieldIndexes(context)).toEqual(['records_by_sort_1']);
+  expect(await listFieldIndexes(context)).toEqual(['records_by_sort_1']);
 });
 
 test('counts a record that is saved after the index was created', async () => {
@@ -124,6 +150,7 @@ test('counts a record that is saved after the index was created', async () => {
 test('omits a soft-deleted record from an indexed count', async () => {
   const { context, library, dateField, countByDay } = await createDatedLibrary();
   const [firstKey] = await listRecordKeys(context, library.id, buildSortQuery(dateField));
+  await countByDay();
 
   await deleteRecords(context, library.id, [firstKey]);
 
@@ -131,7 +158,8 @@ test('omits a soft-deleted record from an indexed count', async () => {
 });
 
 test('applies the other filters to the records of one indexed day', async () => {
-  const { context, library, dateField } = await createDatedLibrary();
+  const { context, library, dateField, countByDay } = await createDatedLibrary();
+  await countByDay();
   const record = await saveTestRecord(context, library, { Date: '2026-03-02', Name: 'Walk' });
   await saveTestRecord(context, library, { Date: '2026-03-02', Name: 'Swim' });
   await saveTestRecord(context, library, { Date: '2026-03-03', Name: 'Walk' });
@@ -147,18 +175,25 @@ test('applies the other filters to the records of one indexed day', async () => 
 test('scans the library when CREATE INDEX fails', async () => {
   const { context, countByDay } = await createDatedLibrary();
   context.platform.faults.failMatching(/CREATE INDEX/);
+  await countByDay();
 
   expect(await countByDay()).toEqual({ '2026-03-01': RECORD_COUNT });
 });
 
-test('creates no index inside a transaction', async () => {
+test('builds an index that a transaction needs after its commit', async () => {
   const { context, library, dateField } = await createDatedLibrary();
+  const statements: string[] = [];
+  context.platform.faults.intercept(({ description }) => void statements.push(description));
 
   await writeLibrary(context, library.id, (tables, stored) =>
     tables.recordQueries.listKeys(stored, buildSortQuery(dateField), 'en-GB'),
   );
+  await waitForQueuedOperations(context);
 
-  expect(listFieldIndexes(context)).toEqual([]);
+  expect(statements.flatMap((sql) => sql.match(/COMMIT|CREATE INDEX/) ?? [])).toEqual([
+    'COMMIT',
+    'CREATE INDEX',
+  ]);
 });
 
 test('drops the indexes when the fields are replaced', async () => {
@@ -169,7 +204,7 @@ test('drops the indexes when the fields are replaced', async () => {
     tables.libraries.save(library.library, [library.getField('Name')]),
   );
 
-  expect(listFieldIndexes(context)).toEqual([]);
+  expect(await listFieldIndexes(context)).toEqual([]);
 });
 
 test('drops the indexes with the library', async () => {
@@ -178,5 +213,5 @@ test('drops the indexes with the library', async () => {
 
   await deleteLibrary(context, library.id);
 
-  expect(listFieldIndexes(context)).toEqual([]);
+  expect(await listFieldIndexes(context)).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -30,7 +30,7 @@ export function LibraryToolbar({
 }: LibraryToolbarProps): ReactElement {
   const { library, fields } = useLibrary();
   const locale = useLocale();
-  const { searchText } = useLibraryScreenState(library.id);
+  const searchText = useLibraryScreenState(library.id, (state) => state.searchText);
   const updateViewState = useViewStateUpdater();
   const [openSheet, setOpenSheet] = useState<'sort' | 'filter' | null>(null);
   // A new session gives the filter sheet a new form.
@@ -46,7 +46,7 @@ export function LibraryToolbar({
     setFilterSession({ id: filterSession.id + 1, filter });
     setOpenSheet('filter');
   };
-  const closeSheet = (): void => setOpenSheet(null);
+  const closeSheet = useCallback(() => setOpenSheet(null), []);
 
   return (
     <View style={styles.toolbar}>

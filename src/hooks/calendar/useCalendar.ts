@@ -26,7 +26,7 @@ export interface CalendarState {
 export function useCalendar(query: RecordQuery): CalendarState {
   const libraryId = useLibrary().library.id;
   const today = useToday();
-  const selectedDay = useLibraryScreenState(libraryId).selectedDay ?? today;
+  const selectedDay = useLibraryScreenState(libraryId, (state) => state.selectedDay) ?? today;
   const month = getMonthOfDay(selectedDay);
   const criteria = { filters: query.filters, searchText: query.searchText };
 

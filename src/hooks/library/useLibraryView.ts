@@ -3,16 +3,17 @@ import { useEffect } from 'react';
 import { useLibrary } from '@/contexts/LibraryContext';
 import { ALL_RECORDS, hasCriteria } from '@/domain/filters';
 import { DEFAULT_VIEW_STATE, getOpeningView, isViewAvailable } from '@/domain/viewState';
-import type { ServiceContext } from '@/services/context';
 import { queryRecords, type RecordQueryResult } from '@/services/recordGroups';
-import { countRecords, getRecordsByKeys } from '@/services/recordQueries';
-import { updateLibraryScreenState, useLibraryScreenState } from '@/stores/libraryScreenStore';
+import { countRecords } from '@/services/recordQueries';
+import {
+  getLibraryScreenState,
+  updateLibraryScreenState,
+  useLibraryScreenState,
+} from '@/stores/libraryScreenStore';
 import type { ViewType } from '@/types/library';
-import type { DisplayRecord } from '@/types/record';
 import type { RecordQuery } from '@/types/viewState';
 
 import { useDebouncedValue } from '../useDebouncedValue';
-import { RECORD_PAGE_SIZE } from '../useRecordAt';
 import { useLibraryQuery } from '../useServiceQuery';
 import { useViewState } from '../useViewState';
 
@@ -21,7 +22,6 @@ const SEARCH_DEBOUNCE_MS = 60;
 export interface LoadedRecords extends RecordQueryResult {
   /** The query that produced them, which lags behind the screen's while a new one loads. */
   query: RecordQuery;
-  firstRecords: DisplayRecord[];
 }
 
 export interface LibraryView {
@@ -36,22 +36,11 @@ export interface LibraryView {
   reload: () => void;
 }
 
-async function loadRecords(
-  context: ServiceContext,
-  libraryId: string,
-  query: RecordQuery,
-  groupFieldId: string | null,
-): Promise<LoadedRecords> {
-  const { keys, groups } = await queryRecords(context, libraryId, query, groupFieldId);
-  const firstKeys = (groups?.[0]?.keys ?? keys).slice(0, RECORD_PAGE_SIZE);
-  return { query, keys, groups, firstRecords: await getRecordsByKeys(context, libraryId, firstKeys) };
-}
-
 /** Resolves the open library's active view, and loads what that view needs. */
 export function useLibraryView(): LibraryView {
   const { library, fields } = useLibrary();
-  const screenState = useLibraryScreenState(library.id);
-  const searchText = useDebouncedValue(screenState.searchText, SEARCH_DEBOUNCE_MS);
+  const typedText = useLibraryScreenState(library.id, (state) => state.searchText);
+  const searchText = useDebouncedValue(typedText, SEARCH_DEBOUNCE_MS);
   const { viewState, error: viewStateError, reloadViewState } = useViewState();
   const total = useLibraryQuery(['count', ALL_RECORDS], (context, libraryId) =>
     countRecords(context, libraryId, ALL_RECORDS),
@@ -60,10 +49,13 @@ export function useLibraryView(): LibraryView {
   const openingView = total.data === undefined ? null : getOpeningView(library, total.data);
   useEffect(() => {
     // Fixing the view keeps it from changing when a later save makes the default view useful.
-    if (screenState.activeView === null && openingView)
+    if (getLibraryScreenState(library.id).activeView === null && openingView)
       updateLibraryScreenState(library.id, { activeView: openingView });
-  }, [library.id, openingView, screenState.activeView]);
-  const chosenView = screenState.activeView ?? openingView ?? library.defaultView;
+  }, [library.id, openingView]);
+  const chosenView = useLibraryScreenState(
+    library.id,
+    (state) => state.activeView ?? openingView ?? library.defaultView,
+  );
   const view = isViewAvailable(chosenView, fields) ? chosenView : 'list';
 
   const { filters, sortFieldId, sortDir, groupFieldId } = viewState ?? DEFAULT_VIEW_STATE;
@@ -73,7 +65,10 @@ export function useLibraryView(): LibraryView {
   const activeGroupFieldId = view === 'list' ? groupFieldId : null;
   const records = useLibraryQuery(
     ['records', query, activeGroupFieldId],
-    (context, libraryId) => loadRecords(context, libraryId, query, activeGroupFieldId),
+    async (context, libraryId) => ({
+      query,
+      ...(await queryRecords(context, libraryId, query, activeGroupFieldId)),
+    }),
     { isEnabled: viewState !== undefined && hasRows, keepsPreviousData: true },
   );
   const matches = useLibraryQuery(
