@@ -17,7 +17,7 @@ import { useRecordSelection } from '@/hooks/library/useRecordSelection';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/routes';
-import { getLibraryScreenState, updateLibraryScreenState } from '@/stores/libraryScreenStore';
+import { getLibraryScreenState } from '@/stores/libraryScreenStore';
 import type { ViewType } from '@/types/library';
 import { formatInteger } from '@/utils/phrases';
 
@@ -65,10 +65,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
         selection.isActive ? (
           <SelectionBar selection={selection} action={bulkAction} />
         ) : (
-          <ViewTabBar
-            activeView={view}
-            onChange={(activeView) => updateLibraryScreenState(library.id, { activeView })}
-          />
+          <ViewTabBar activeView={view} />
         )
       }
       overlay={<ProgressOverlay title="Changing entries" action={bulkAction} />}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
@@ -12,14 +12,35 @@ import { FIELD_TYPE_DEFINITIONS, isSecretField } from '@/domain/fieldTypes';
 import { findField } from '@/domain/fieldValues';
 import { getDirectionLabels } from '@/domain/filterText';
 import { getDefaultDirection } from '@/domain/viewState';
-import { useViewState } from '@/hooks/useViewState';
+import { useViewState, useViewStateUpdater } from '@/hooks/useViewState';
+import type { Field } from '@/types/field';
 
 interface SortSheetProps {
   isVisible: boolean;
   onClose: () => void;
 }
 
-export function SortSheet({ isVisible, onClose }: SortSheetProps): ReactElement {
+interface SortFieldRowProps {
+  field: Field;
+  isChecked: boolean;
+}
+
+/** Memoized, like the sheet, since the sorted list waits for the sheet to render. */
+const SortFieldRow = memo(function SortFieldRow({ field, isChecked }: SortFieldRowProps): ReactElement {
+  const updateViewState = useViewStateUpdater();
+  return (
+    <RadioRow
+      label={field.label}
+      icon={FIELD_TYPE_DEFINITIONS[field.type].icon}
+      isChecked={isChecked}
+      onPress={() =>
+        !isChecked && updateViewState({ sortFieldId: field.id, sortDir: getDefaultDirection(field) })
+      }
+    />
+  );
+});
+
+export const SortSheet = memo(function SortSheet({ isVisible, onClose }: SortSheetProps): ReactElement {
   const { fields } = useLibrary();
   const { viewState, updateViewState } = useViewState();
   const sortField = findField(fields, viewState?.sortFieldId ?? null);
@@ -51,21 +72,12 @@ export function SortSheet({ isVisible, onClose }: SortSheetProps): ReactElement 
           onPress={() => updateViewState({ sortFieldId: null })}
         />
         {fields.map((field) => (
-          <RadioRow
-            key={field.id}
-            label={field.label}
-            icon={FIELD_TYPE_DEFINITIONS[field.type].icon}
-            isChecked={field === sortField}
-            onPress={() =>
-              field !== sortField &&
-              updateViewState({ sortFieldId: field.id, sortDir: getDefaultDirection(field) })
-            }
-          />
+          <SortFieldRow key={field.id} field={field} isChecked={field === sortField} />
         ))}
       </RowGroup>
     </BottomSheet>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: { gap: SPACING.md, paddingTop: SPACING.xs },

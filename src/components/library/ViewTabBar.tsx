@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { VIEWS } from '@/constants/views';
 import { useLibrary } from '@/contexts/LibraryContext';
 import { isViewAvailable } from '@/domain/viewState';
+import { updateLibraryScreenState } from '@/stores/libraryScreenStore';
 import { showSnackbar } from '@/stores/snackbarStore';
 import { VIEW_TYPES, type ViewType } from '@/types/library';
 
@@ -10,13 +11,12 @@ import { BottomBar, BottomBarItem } from './BottomBar';
 
 interface ViewTabBarProps {
   activeView: ViewType;
-  onChange: (view: ViewType) => void;
 }
 
 const CALENDAR_HINT = 'Calendar needs a date field. Add one in Library settings.';
 
-export function ViewTabBar({ activeView, onChange }: ViewTabBarProps): ReactElement {
-  const { fields } = useLibrary();
+export const ViewTabBar = memo(function ViewTabBar({ activeView }: ViewTabBarProps): ReactElement {
+  const { library, fields } = useLibrary();
   const views = VIEW_TYPES.filter((view) => view !== 'graph' || isViewAvailable(view, fields));
   return (
     <BottomBar role="tablist">
@@ -34,11 +34,13 @@ export function ViewTabBar({ activeView, onChange }: ViewTabBarProps): ReactElem
             color={view === activeView ? 'primary' : 'onSurfaceVariant'}
             isDimmed={!isAvailable}
             onPress={() =>
-              isAvailable ? onChange(view) : showSnackbar({ text: CALENDAR_HINT, tone: 'info' })
+              isAvailable
+                ? updateLibraryScreenState(library.id, { activeView: view })
+                : showSnackbar({ text: CALENDAR_HINT, tone: 'info' })
             }
           />
         );
       })}
     </BottomBar>
   );
-}
+});

@@ -56,6 +56,10 @@ export function RecordCell(slotProps: RecordSlotProps): ReactElement {
 export const RECORD_LIST_PROPS = {
   keyboardShouldPersistTaps: 'handled',
   keyboardDismissMode: 'on-drag',
+  // Every mounted row renders again when the query changes, so few are kept outside the viewport.
+  drawDistance: 250,
+  // A screenful of rows in one layout pass, instead of two rows in each.
+  overrideProps: { initialDrawBatchSize: 10 },
   // With it enabled, a record added at the top would appear above the visible area.
   maintainVisibleContentPosition: { disabled: true },
   contentContainerStyle: { paddingHorizontal: SPACING.lg, paddingBottom: SIZES.floatingButtonClearance },

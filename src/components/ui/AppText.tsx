@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorName } from '@/constants/themes';
 import { TEXT_VARIANTS, type TextVariant } from '@/constants/tokens';
@@ -22,8 +22,10 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={2}
-      style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, style]}
+      style={[variantStyles[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(TEXT_VARIANTS);

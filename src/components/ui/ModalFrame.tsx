@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -22,7 +22,7 @@ export function ModalFrame({
   onClosed,
   label,
   children,
-}: ModalFrameProps & { label: string }): ReactElement {
+}: ModalFrameProps & { label: string }): ReactElement | null {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const wasVisibleRef = useRef(false);
@@ -33,6 +33,11 @@ export function ModalFrame({
     if (wasVisibleRef.current && !isVisible && !hasDismissEvent) notifyClosed();
     wasVisibleRef.current = isVisible;
   }, [isVisible, hasDismissEvent]);
+
+  // A screen has several sheets that are rarely opened, and each would add to every render.
+  const [hasBeenVisible, setHasBeenVisible] = useState(isVisible);
+  if (isVisible && !hasBeenVisible) setHasBeenVisible(true);
+  if (!hasBeenVisible) return null;
 
   return (
     <Modal
