@@ -2,6 +2,7 @@ import type { SqlConnection } from '@/platform/database';
 import { systemClock } from '@/platform/systemClock';
 
 import { createIndexProvider } from './fieldIndexes';
+import { createLibraryCache } from './libraryCache';
 import type { LibraryRepository } from './LibraryRepository';
 import { migrateDatabase } from './migrations';
 import { createTables } from './tables';
@@ -37,9 +38,16 @@ export async function openLibraryRepository(
   }
 
   const tables = createTables(connection, clock, createIndexProvider(connection, enqueueOperation));
+  const libraryCache = createLibraryCache(tables.libraries);
+  const readTables = { ...tables, libraries: libraryCache.libraries };
+
   return {
-    read: (operation) => enqueueOperation(() => operation(tables)),
-    write: (operation) => enqueueOperation(() => runTransaction(connection, () => operation(tables))),
+    read: (operation) => enqueueOperation(() => operation(readTables)),
+    write: (operation) =>
+      enqueueOperation(() => {
+        libraryCache.clear();
+        return runTransaction(connection, () => operation(tables));
+      }),
     close: () => enqueueOperation(() => connection.close()),
   };
 }
