@@ -20,6 +20,8 @@ export interface RecordTable {
   ): Promise<void>;
   /** Inserts or updates by id. An update keeps the record's key and `deletedAt`. */
   save(storedLibrary: StoredLibrary, records: readonly LibraryRecord[]): Promise<void>;
+  /** Stores the `values` and `updatedAt` of one batch of loaded records. Unlike `save`, it looks up no id. */
+  updateValues(storedLibrary: StoredLibrary, records: readonly StoredRecord[]): Promise<void>;
   /** Soft-deletes records, or restores them when `deletedAt` is null. */
   setDeletedAt(
     storedLibrary: StoredLibrary,
@@ -48,6 +50,11 @@ const UPSERT_RECORDS = `
     library_key = iif(library_key = excluded.library_key, library_key, NULL),
     created_at = excluded.created_at, updated_at = excluded.updated_at, field_values = excluded.field_values,
     match_texts = excluded.match_texts, search_text = excluded.search_text`;
+
+const UPDATE_VALUES = `
+  UPDATE records SET updated_at = value ->> 1, field_values = jsonb_extract(value, '$[2]'),
+    match_texts = jsonb_extract(value, '$[3]'), search_text = value ->> 4
+  FROM json_each(?) WHERE records.key = value ->> 0 AND ${IN_LIBRARY}`;
 
 export function createRecordTable(connection: SqlConnection): RecordTable {
   function selectRecords({ library }: StoredLibrary, clause: SqlFragment): Promise<StoredRecord[]> {
@@ -98,6 +105,14 @@ export function createRecordTable(connection: SqlConnection): RecordTable {
         });
         await connection.run(UPSERT_RECORDS, [...getRecordKeyRange(key), key, JSON.stringify(rows)]);
       }
+    },
+
+    updateValues(storedLibrary, records) {
+      const rows = records.map(({ key, updatedAt, values }) => {
+        const { matchTexts, searchText } = buildRecordIndex(storedLibrary.fields, values);
+        return [key, updatedAt, values, matchTexts, searchText];
+      });
+      return connection.run(UPDATE_VALUES, [JSON.stringify(rows), storedLibrary.key]);
     },
 
     setDeletedAt: ({ key }, keys, deletedAt) =>

@@ -38,7 +38,7 @@ export function setFieldValue(
           values: setValue(record.values, field.id, value),
           updatedAt: getNextTimestamp(context, record.updatedAt),
         }));
-      return tables.records.save(storedLibrary, changedRecords);
+      return tables.records.updateValues(storedLibrary, changedRecords);
     });
   });
 }

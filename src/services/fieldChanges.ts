@@ -92,7 +92,7 @@ function convertRecords(
       const values = convertValues(record.values, conversions);
       return values === record.values ? [] : { ...record, values };
     });
-    await tables.records.save(newLibrary, convertedRecords);
+    await tables.records.updateValues(newLibrary, convertedRecords);
     if (!losesPhotos) return;
     await tables.attachments.deleteUnused(
       convertedRecords.map((record) => record.id),
