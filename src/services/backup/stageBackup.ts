@@ -50,14 +50,20 @@ async function stageFileContents(
 ): Promise<string> {
   const splitter = createJsonSplitter();
   const header: BackupHeader = new Map();
+
+  // In the loop itself, these variables would keep each photo in memory until the next one has been read.
+  function stageBytes(bytes: Bytes): Promise<void> {
+    const parts = splitter.split(bytes);
+    for (const { kind, key, value } of parts) if (kind === 'member') addHeaderMember(header, key, value);
+    return writer.stageParts(parts);
+  }
+
   const file = await context.platform.files.openReader(path);
   try {
     let bytes: Bytes;
     do {
       bytes = await file.read(READ_BYTE_COUNT);
-      const parts = splitter.split(bytes);
-      for (const { kind, key, value } of parts) if (kind === 'member') addHeaderMember(header, key, value);
-      await writer.stageParts(parts);
+      await stageBytes(bytes);
       await addProgress(bytes.length);
     } while (bytes.length > 0);
   } finally {
