@@ -22,7 +22,7 @@ function addFaults(connection: SqlConnection): SqlConnection {
       return connection.query(sql, parameters);
     },
     async run(sql, parameters) {
-      if (sql.includes('INTO records')) await waitWhileActive('slowWrites');
+      if (/(INTO|UPDATE) records/.test(sql)) await waitWhileActive('slowWrites');
       if (isFaultActive('fullDisk')) throw new Error('database or disk is full');
       return connection.run(sql, parameters);
     },

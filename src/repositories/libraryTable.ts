@@ -3,7 +3,7 @@ import type { Field } from '@/types/field';
 import type { Library } from '@/types/library';
 
 import { dropFieldIndexes } from './fieldIndexes';
-import { getRecordKeyRange, queryJsonArray, queryJsonRows, type StoredLibrary } from './sql';
+import { deleteInBatches, getRecordKeyRange, queryJsonArray, queryJsonRows, type StoredLibrary } from './sql';
 
 export interface LibraryTable {
   /** Returns every library with its count of records that are not deleted, in sort order. */
@@ -89,7 +89,10 @@ export function createLibraryTable(connection: SqlConnection): LibraryTable {
       );
       if (!row) return;
       await dropFieldIndexes(connection, row.key);
-      await connection.run('DELETE FROM records WHERE key BETWEEN ? AND ?', getRecordKeyRange(row.key));
+      await deleteInBatches(connection, 'records', {
+        sql: 'key BETWEEN ? AND ?',
+        parameters: getRecordKeyRange(row.key),
+      });
     },
   };
 }

@@ -3,10 +3,14 @@ import type { SqlConnection } from '@/platform/database';
 import type { LibraryRecord, RecordKey, StoredRecord } from '@/types/record';
 import { splitIntoBatches } from '@/utils/collections';
 
-import { getRecordKeyRange, queryJsonArray, type SqlFragment, type StoredLibrary } from './sql';
-
-/** Rows for each database call: few calls across the bridge, and short slices of JavaScript between them. */
-export const RECORD_BATCH_SIZE = 500;
+import {
+  deleteInBatches,
+  getRecordKeyRange,
+  queryJsonArray,
+  RECORD_BATCH_SIZE,
+  type SqlFragment,
+  type StoredLibrary,
+} from './sql';
 
 /** Every method is scoped to one library, and includes soft-deleted records unless it says otherwise. */
 export interface RecordTable {
@@ -55,6 +59,11 @@ const UPDATE_VALUES = `
   UPDATE records SET updated_at = value ->> 1, field_values = jsonb_extract(value, '$[2]'),
     match_texts = jsonb_extract(value, '$[3]'), search_text = value ->> 4
   FROM json_each(?) WHERE records.key = value ->> 0 AND ${IN_LIBRARY}`;
+
+/** Returns the batches in key order, which is the records' order on disk. */
+export function splitIntoKeyBatches(keys: readonly RecordKey[]): RecordKey[][] {
+  return splitIntoBatches(Array.from(Float64Array.from(keys).sort()), RECORD_BATCH_SIZE);
+}
 
 export function createRecordTable(connection: SqlConnection): RecordTable {
   function selectRecords({ library }: StoredLibrary, clause: SqlFragment): Promise<StoredRecord[]> {
@@ -115,12 +124,14 @@ export function createRecordTable(connection: SqlConnection): RecordTable {
       return connection.run(UPDATE_VALUES, [JSON.stringify(rows), storedLibrary.key]);
     },
 
-    setDeletedAt: ({ key }, keys, deletedAt) =>
-      connection.run(`UPDATE records SET deleted_at = ? WHERE ${IN_LIBRARY} AND key ${IN_JSON_LIST}`, [
-        deletedAt,
-        key,
-        JSON.stringify(keys),
-      ]),
+    async setDeletedAt({ key }, keys, deletedAt) {
+      for (const batchKeys of splitIntoKeyBatches(keys)) {
+        await connection.run(
+          `UPDATE records SET deleted_at = ? WHERE ${IN_LIBRARY} AND key ${IN_JSON_LIST}`,
+          [deletedAt, key, JSON.stringify(batchKeys)],
+        );
+      }
+    },
 
     listDeletedKeys: ({ key }, deletedSince = '') =>
       queryJsonArray(
@@ -130,13 +141,16 @@ export function createRecordTable(connection: SqlConnection): RecordTable {
         [key, deletedSince],
       ),
 
-    purge: ({ key }, keys) =>
-      connection.run(
-        `DELETE FROM records WHERE ${IN_LIBRARY} AND +deleted_at IS NOT NULL AND key ${IN_JSON_LIST}`,
-        [key, JSON.stringify(keys)],
-      ),
+    async purge({ key }, keys) {
+      for (const batchKeys of splitIntoKeyBatches(keys)) {
+        await connection.run(
+          `DELETE FROM records WHERE ${IN_LIBRARY} AND +deleted_at IS NOT NULL AND key ${IN_JSON_LIST}`,
+          [key, JSON.stringify(batchKeys)],
+        );
+      }
+    },
 
     purgeDeletedBefore: (timestamp) =>
-      connection.run('DELETE FROM records WHERE deleted_at < ?', [timestamp]),
+      deleteInBatches(connection, 'records', { sql: 'deleted_at < ?', parameters: [timestamp] }),
   };
 }

@@ -3,6 +3,12 @@ import type { LibrarySchema } from '@/types/library';
 
 const RECORD_KEYS_PER_LIBRARY = 2 ** 32;
 
+/**
+ * Rows for each database call: few calls across the bridge, and short slices of JavaScript between them. It also
+ * bounds memory, since SQLite keeps a copy of every page that a statement changes until the statement ends.
+ */
+export const RECORD_BATCH_SIZE = 500;
+
 /** A JSON-encoded parameter. It passes through SQLite's JSON parser, as stored values do, so equal values compare equal. */
 export const JSON_PARAMETER = `(? ->> '$')`;
 
@@ -39,4 +45,19 @@ export async function queryJsonArray<Item>(
 ): Promise<Item[]> {
   const [items] = await queryJsonRows<Item[]>(connection, sql, parameters);
   return items ?? [];
+}
+
+/** Deletes the rows that match `condition`, `RECORD_BATCH_SIZE` at a time. */
+export async function deleteInBatches(
+  connection: SqlConnection,
+  tableName: 'records' | 'staged_records',
+  { sql, parameters }: SqlFragment,
+): Promise<void> {
+  const selectKeys = `SELECT key FROM ${tableName} WHERE ${sql}`;
+  while ((await connection.query(`${selectKeys} LIMIT 1`, parameters)).length > 0) {
+    await connection.run(
+      `DELETE FROM ${tableName} WHERE key IN (${selectKeys} LIMIT ${RECORD_BATCH_SIZE})`,
+      parameters,
+    );
+  }
 }

@@ -3,8 +3,7 @@ import type { StoredChunk } from '@/types/backup';
 import type { LibrarySchema } from '@/types/library';
 import type { Attachment, LibraryRecord } from '@/types/record';
 
-import { RECORD_BATCH_SIZE } from './recordTable';
-import { queryJsonRows } from './sql';
+import { deleteInBatches, queryJsonRows, RECORD_BATCH_SIZE } from './sql';
 
 export interface StagedRows {
   records: LibraryRecord[];
@@ -34,6 +33,11 @@ export interface StagingTable {
   hasOwnerConflict(schema: StagedSchema): Promise<boolean>;
   delete(stagingKey: number): Promise<void>;
   deleteAll(): Promise<void>;
+}
+
+interface RecordBatch {
+  lastKey: number;
+  records: LibraryRecord[];
 }
 
 const SELECT_RECORD_BATCH = `
@@ -81,6 +85,26 @@ export function createStagingTable(connection: SqlConnection): StagingTable {
     return row?.isTrue === 1;
   }
 
+  /** Returns null after the last record. */
+  async function readBatch(
+    { stagingKey, library }: StagedSchema,
+    previousKey: number,
+  ): Promise<RecordBatch | null> {
+    const [row] = await connection.query<{ lastKey: number; json: string | null }>(SELECT_RECORD_BATCH, [
+      stagingKey,
+      library.id,
+      previousKey,
+    ]);
+    return row?.json ? { lastKey: row.lastKey, records: JSON.parse(row.json) as LibraryRecord[] } : null;
+  }
+
+  /** The cascade alone would delete all records in one statement. */
+  async function deleteAreas(condition: string, parameters: SqlParameter[]): Promise<void> {
+    const sql = `staging_key IN (SELECT key FROM staging_areas WHERE ${condition})`;
+    await deleteInBatches(connection, 'staged_records', { sql, parameters });
+    await connection.run(`DELETE FROM staging_areas WHERE ${condition}`, parameters);
+  }
+
   return {
     async create(parentKey) {
       const [row] = await connection.query<{ key: number }>(
@@ -100,15 +124,12 @@ export function createStagingTable(connection: SqlConnection): StagingTable {
       }
     },
 
-    async forEachBatch({ stagingKey, library }, visitBatch) {
+    async forEachBatch(schema, visitBatch) {
       let lastKey = 0;
       for (;;) {
-        const [batch] = await connection.query<{ lastKey: number; json: string | null }>(
-          SELECT_RECORD_BATCH,
-          [stagingKey, library.id, lastKey],
-        );
-        if (!batch?.json) return;
-        await visitBatch(JSON.parse(batch.json) as LibraryRecord[]);
+        const batch = await readBatch(schema, lastKey);
+        if (!batch) return;
+        await visitBatch(batch.records);
         lastKey = batch.lastKey;
       }
     },
@@ -138,8 +159,8 @@ export function createStagingTable(connection: SqlConnection): StagingTable {
         JSON.stringify(fields.map((field) => field.id)),
       ]),
 
-    delete: (stagingKey) => connection.run('DELETE FROM staging_areas WHERE key = ?', [stagingKey]),
+    delete: (stagingKey) => deleteAreas('? IN (key, parent_key)', [stagingKey]),
 
-    deleteAll: () => connection.run('DELETE FROM staging_areas'),
+    deleteAll: () => deleteAreas('true', []),
   };
 }

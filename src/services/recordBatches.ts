@@ -1,9 +1,8 @@
 import { ALL_RECORDS } from '@/domain/filters';
-import { RECORD_BATCH_SIZE } from '@/repositories/recordTable';
+import { splitIntoKeyBatches } from '@/repositories/recordTable';
 import type { StoredLibrary } from '@/repositories/sql';
 import type { Tables } from '@/repositories/tables';
 import type { RecordKey, StoredRecord } from '@/types/record';
-import { splitIntoBatches } from '@/utils/collections';
 
 import type { ServiceContext } from './context';
 import { createProgressCounter, type TaskControl } from './task';
@@ -37,7 +36,7 @@ export async function forEachSelectedBatch(
 ): Promise<void> {
   const addProgress = createProgressCounter(context, control, keys.length);
   await addProgress(0);
-  for (const batchKeys of splitIntoBatches(Array.from(Float64Array.from(keys).sort()), RECORD_BATCH_SIZE)) {
+  for (const batchKeys of splitIntoKeyBatches(keys)) {
     await visitBatch(await tables.records.getByKeys(storedLibrary, batchKeys));
     await addProgress(batchKeys.length);
   }

@@ -250,7 +250,7 @@ describe('library', () => {
 
   test('a failed write leaves the fields and the records unchanged', async () => {
     const library = await createTestLibrary(context, { records: [{ Name: 'abc' }] });
-    context.platform.faults.failMatching(/INTO records/);
+    context.platform.faults.failMatching(/UPDATE records/);
 
     const change = applyFieldChanges(
       context,

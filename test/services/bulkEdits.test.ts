@@ -1,5 +1,5 @@
 import { TaskCancelledError } from '@/domain/errors';
-import { RECORD_BATCH_SIZE } from '@/repositories/recordTable';
+import { RECORD_BATCH_SIZE } from '@/repositories/sql';
 import { duplicateRecords, setFieldValue } from '@/services/bulkEdits';
 import { deleteRecords, purgeRecords } from '@/services/deletedRecords';
 

@@ -4,7 +4,7 @@ import { UserFacingError } from '@/domain/errors';
 import { ALL_RECORDS } from '@/domain/filters';
 import { toDayValue } from '@/domain/values/dates';
 import type { FilePath } from '@/platform/fileSystem';
-import { RECORD_BATCH_SIZE } from '@/repositories/recordTable';
+import { RECORD_BATCH_SIZE } from '@/repositories/sql';
 import type { RecordQuery } from '@/types/viewState';
 import { splitIntoBatches } from '@/utils/collections';
 
