@@ -28,6 +28,7 @@ function getBackupFileName(timeMs: number): string {
 }
 
 async function writeArrays(backupExport: BackupExport, writer: JsonWriter): Promise<void> {
+  const { base64 } = backupExport.context.platform;
   const storedLibraries = await backupExport.tables.libraries.list();
   const plainLibraries = storedLibraries.filter(({ library }) => !hasPassword(library));
   const protectedLibraries = storedLibraries.filter(({ library }) => hasPassword(library));
@@ -49,16 +50,14 @@ async function writeArrays(backupExport: BackupExport, writer: JsonWriter): Prom
   writer.startArray('attachments');
   for (const attachment of attachmentLists.flat()) {
     const bytes = await readPhotoBytes(backupExport, attachment);
-    await writer.appendElementWithText(
-      attachment,
-      'data',
-      encodeBase64Pieces(backupExport.context.platform.base64, bytes),
-    );
+    await writer.appendElementWithText(attachment, 'data', encodeBase64Pieces(base64, bytes));
   }
 
   writer.startArray('encryptedChunks');
   for (const storedLibrary of protectedLibraries) {
-    await exportEncryptedLibrary(backupExport, storedLibrary, (chunk) => writer.appendElements([chunk]));
+    await exportEncryptedLibrary(backupExport, storedLibrary, (chunk, ciphertext) =>
+      writer.appendElementWithText(chunk, 'ciphertext', encodeBase64Pieces(base64, ciphertext)),
+    );
   }
 }
 

@@ -13,7 +13,7 @@ import { type BackupExport, exportRecords, FILE_PROGRESS_WEIGHT, readPhotoBytes 
 /** A chunk of several records is split above this size, so that long values cannot exceed the reader's limit. */
 const MAX_RECORD_CHUNK_BYTE_COUNT = 2_000_000;
 
-type ChunkWriter = (chunk: EncryptedChunk) => Promise<void>;
+type ChunkWriter = (chunk: Omit<EncryptedChunk, 'ciphertext'>, ciphertext: Bytes) => Promise<void>;
 
 interface ChunkContents {
   fields?: Field[];
@@ -47,7 +47,7 @@ async function copyPendingChunks(
         `“${library.name}” is damaged on this phone, so no backup was made. Delete it, then restore it again.`,
       );
     }
-    await writeChunk({ ...chunk, ciphertext: platform.base64.encode(ciphertext) });
+    await writeChunk(chunk, ciphertext);
     await addProgress(FILE_PROGRESS_WEIGHT);
   }
 }
@@ -71,7 +71,7 @@ async function encryptContents(
     const position = { libraryId, chunkIndex, isLastChunk: nextPlaintext === null };
     const ciphertext = await cipher.encrypt(position, bufferedPlaintext);
     const sha256 = await computeSha256(platform, ciphertext);
-    await writeChunk({ ...position, sha256, ciphertext: platform.base64.encode(ciphertext) });
+    await writeChunk({ ...position, sha256 }, ciphertext);
     if (nextPlaintext) bufferedPlaintext = nextPlaintext;
     chunkIndex += 1;
   }
