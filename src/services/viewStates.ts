@@ -1,7 +1,7 @@
 import { DEFAULT_VIEW_STATE, normalizeViewState } from '@/domain/viewState';
 import type { ViewState } from '@/types/viewState';
 
-import { loadUnlockedLibrary, readLibrary } from './access';
+import { readLibrary } from './access';
 import type { ServiceContext } from './context';
 
 export function getViewState(context: ServiceContext, libraryId: string): Promise<ViewState> {
@@ -10,14 +10,16 @@ export function getViewState(context: ServiceContext, libraryId: string): Promis
   );
 }
 
-/** View state is not backed-up data, so saving it emits no change. */
+/**
+ * View state is not backed-up data, so saving it emits no change. It is one atomic statement, and runs without a
+ * transaction because the query for the new view waits behind it.
+ */
 export function saveViewState(
   context: ServiceContext,
   libraryId: string,
   viewState: ViewState,
 ): Promise<void> {
-  return context.repository.write(async (tables) => {
-    const { fields } = await loadUnlockedLibrary(context, tables, libraryId);
-    await tables.viewStates.save(libraryId, normalizeViewState(viewState, fields));
-  });
+  return readLibrary(context, libraryId, (tables, { fields }) =>
+    tables.viewStates.save(libraryId, normalizeViewState(viewState, fields)),
+  );
 }
