@@ -5,6 +5,7 @@ import type { Tables } from './tables';
  * An operation must not call `read` or `write` itself: it would wait for its own completion.
  */
 export interface LibraryRepository {
+  /** Opens no transaction. It may write one statement by itself, but never to libraries or fields, which it caches. */
   read<Result>(operation: (tables: Tables) => Promise<Result>): Promise<Result>;
   /** Runs `operation` in one transaction, which rolls back if it rejects. */
   write<Result>(operation: (tables: Tables) => Promise<Result>): Promise<Result>;

@@ -53,11 +53,12 @@ export async function deleteInBatches(
   tableName: 'records' | 'staged_records',
   { sql, parameters }: SqlFragment,
 ): Promise<void> {
-  const selectKeys = `SELECT key FROM ${tableName} WHERE ${sql}`;
-  while ((await connection.query(`${selectKeys} LIMIT 1`, parameters)).length > 0) {
+  for (;;) {
     await connection.run(
-      `DELETE FROM ${tableName} WHERE key IN (${selectKeys} LIMIT ${RECORD_BATCH_SIZE})`,
+      `DELETE FROM ${tableName} WHERE key IN (SELECT key FROM ${tableName} WHERE ${sql} LIMIT ${RECORD_BATCH_SIZE})`,
       parameters,
     );
+    const [row] = await connection.query<{ deletedCount: number }>('SELECT changes() AS deletedCount');
+    if (row?.deletedCount !== RECORD_BATCH_SIZE) return;
   }
 }

@@ -29,27 +29,31 @@ export async function loadUnlockedLibrary(
 export async function runWrite<Result>(
   context: ServiceContext,
   operation: (tables: Tables) => Promise<Result>,
+  onCommit?: () => void,
 ): Promise<Result> {
   const { result, releasedFiles } = await context.repository.write(async (tables) => ({
     result: await operation(tables),
     releasedFiles: await tables.attachments.takeReleasedFiles(),
   }));
+  onCommit?.();
   await deletePhotoFiles(context, releasedFiles);
   return result;
 }
 
 /** Runs `runWrite` for a change to backed-up data, and notifies subscribers. It checks no lock. */
-export async function commitChange<Result>(
+export function commitChange<Result>(
   context: ServiceContext,
   libraryId: string | null,
   operation: (tables: Tables) => Promise<Result>,
 ): Promise<Result> {
-  const result = await runWrite(context, async (tables) => {
-    await tables.settings.update({ lastChangeAt: getTimestamp(context) });
-    return operation(tables);
-  });
-  context.changes.emit(libraryId);
-  return result;
+  return runWrite(
+    context,
+    async (tables) => {
+      await tables.settings.update({ lastChangeAt: getTimestamp(context) });
+      return operation(tables);
+    },
+    () => context.changes.emit(libraryId),
+  );
 }
 
 /** Reads a library's contents. Rejects with `LibraryLockedError` while it is locked. */

@@ -58,7 +58,7 @@ export const RECORD_LIST_PROPS = {
   keyboardDismissMode: 'on-drag',
   // Every mounted row renders again when the query changes, so few are kept outside the viewport.
   drawDistance: 250,
-  // A screenful of rows in one layout pass, instead of two rows in each.
+  // A screenful of rows in one layout pass, instead of two rows in each. FlashList has no direct prop for it.
   overrideProps: { initialDrawBatchSize: 10 },
   // With it enabled, a record added at the top would appear above the visible area.
   maintainVisibleContentPosition: { disabled: true },

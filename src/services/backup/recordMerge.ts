@@ -5,8 +5,7 @@ import {
   type MergedValues,
   mergeValues,
 } from '@/domain/backup/mergeRecords';
-import type { StoredLibrary } from '@/repositories/sql';
-import { RECORD_BATCH_SIZE } from '@/repositories/sql';
+import { RECORD_BATCH_SIZE, type StoredLibrary } from '@/repositories/sql';
 import type { Tables } from '@/repositories/tables';
 import type { Locale } from '@/types/locale';
 import type { Attachment, LibraryRecord, RecordKey, StoredRecord } from '@/types/record';
