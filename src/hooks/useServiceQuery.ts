@@ -6,7 +6,7 @@ import type { ServiceContext } from '@/services/context';
 
 import { getAppQueryKey, getLibraryQueryKey } from './queryClient';
 
-interface ServiceQueryOptions {
+export interface ServiceQueryOptions {
   isEnabled?: boolean;
   /** Returns the previous key's result while a new key loads. */
   keepsPreviousData?: boolean;

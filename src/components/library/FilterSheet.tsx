@@ -9,9 +9,8 @@ import { isChoiceField } from '@/domain/fieldTypes';
 import { findField } from '@/domain/fieldValues';
 import { buildFilter, createFilterForm } from '@/domain/filterForm';
 import { addFilter } from '@/domain/filters';
-import { useLibraryQuery } from '@/hooks/useServiceQuery';
+import { useCountQuery } from '@/hooks/useRecordCount';
 import { useViewStateUpdater } from '@/hooks/useViewState';
-import { countRecords } from '@/services/recordQueries';
 import type { Field } from '@/types/field';
 import type { Filter, RecordCriteria } from '@/types/viewState';
 import { formatEntryCount } from '@/utils/phrases';
@@ -45,14 +44,10 @@ export function FilterSheet({ criteria, editedFilter, isVisible, onClose }: Filt
     searchText: criteria.searchText,
     filters: filter ? addFilter(otherFilters, filter, form.field) : otherFilters,
   };
-  const { data: matchCount } = useLibraryQuery(
-    ['count', newCriteria],
-    (context, libraryId) => countRecords(context, libraryId, newCriteria),
-    {
-      isEnabled: isVisible && filter !== null,
-      keepsPreviousData: true,
-    },
-  );
+  const { data: matchCount } = useCountQuery(newCriteria, {
+    isEnabled: isVisible && filter !== null,
+    keepsPreviousData: true,
+  });
 
   const applyFilters = (filters: Filter[]): void => {
     updateViewState({ filters });

@@ -4,7 +4,6 @@ import { useLibrary } from '@/contexts/LibraryContext';
 import { ALL_RECORDS, hasCriteria } from '@/domain/filters';
 import { DEFAULT_VIEW_STATE, getOpeningView, isViewAvailable } from '@/domain/viewState';
 import { queryRecords, type RecordQueryResult } from '@/services/recordGroups';
-import { countRecords } from '@/services/recordQueries';
 import {
   getLibraryScreenState,
   updateLibraryScreenState,
@@ -14,6 +13,7 @@ import type { ViewType } from '@/types/library';
 import type { RecordQuery } from '@/types/viewState';
 
 import { useDebouncedValue } from '../useDebouncedValue';
+import { useCountQuery } from '../useRecordCount';
 import { useLibraryQuery } from '../useServiceQuery';
 import { useViewState } from '../useViewState';
 
@@ -42,9 +42,7 @@ export function useLibraryView(): LibraryView {
   const typedText = useLibraryScreenState(library.id, (state) => state.searchText);
   const searchText = useDebouncedValue(typedText, SEARCH_DEBOUNCE_MS);
   const { viewState, error: viewStateError, reloadViewState } = useViewState();
-  const total = useLibraryQuery(['count', ALL_RECORDS], (context, libraryId) =>
-    countRecords(context, libraryId, ALL_RECORDS),
-  );
+  const total = useCountQuery(ALL_RECORDS);
 
   const openingView = total.data === undefined ? null : getOpeningView(library, total.data);
   useEffect(() => {
@@ -71,14 +69,10 @@ export function useLibraryView(): LibraryView {
     }),
     { isEnabled: viewState !== undefined && hasRows, keepsPreviousData: true },
   );
-  const matches = useLibraryQuery(
-    ['count', criteria],
-    (context, libraryId) => countRecords(context, libraryId, criteria),
-    {
-      isEnabled: !hasRows && hasCriteria(criteria),
-      keepsPreviousData: true,
-    },
-  );
+  const matches = useCountQuery(criteria, {
+    isEnabled: !hasRows && hasCriteria(criteria),
+    keepsPreviousData: true,
+  });
 
   const activeQuery = hasRows ? records : matches;
   const filteredCount = hasRows ? records.data?.keys.length : matches.data;
