@@ -47,7 +47,7 @@ export async function queryJsonArray<Item>(
   return items ?? [];
 }
 
-/** Deletes the rows that match `condition`, `RECORD_BATCH_SIZE` at a time. */
+/** Deletes the rows that match the condition `sql`, `RECORD_BATCH_SIZE` at a time. */
 export async function deleteInBatches(
   connection: SqlConnection,
   tableName: 'records' | 'staged_records',

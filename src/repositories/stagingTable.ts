@@ -85,7 +85,7 @@ export function createStagingTable(connection: SqlConnection): StagingTable {
     return row?.isTrue === 1;
   }
 
-  /** Returns null after the last record. */
+  /** Returns null after the last record. The JSON text is released before the caller visits the batch. */
   async function readBatch(
     { stagingKey, library }: StagedSchema,
     previousKey: number,

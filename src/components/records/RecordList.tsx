@@ -56,7 +56,7 @@ export function RecordCell(slotProps: RecordSlotProps): ReactElement {
 export const RECORD_LIST_PROPS = {
   keyboardShouldPersistTaps: 'handled',
   keyboardDismissMode: 'on-drag',
-  // Every mounted row renders again when the query changes, so few are kept outside the viewport.
+  // FlashList's default on both phones. In a browser it is 500, so the preview would mount more rows than a phone.
   drawDistance: 250,
   // A screenful of rows in one layout pass, instead of two rows in each. FlashList has no direct prop for it.
   overrideProps: { initialDrawBatchSize: 10 },

@@ -51,12 +51,7 @@ export function Chip(props: ChipProps): ReactElement {
         {trailingIcon && <Icon name={trailingIcon} size={18} color={foreground} />}
       </Touchable>
       {onRemove && (
-        <Touchable
-          aria-label={`Remove ${label}`}
-
-          onPress={onRemove}
-          style={styles.remove}
-        >
+        <Touchable aria-label={`Remove ${label}`} onPress={onRemove} style={styles.remove}>
           <Icon name="close" size={17} color={foreground} />
         </Touchable>
       )}
